@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { strings } from '../i18n/strings';
+import { routes } from '../navigation/routes';
+import { SPACE } from '../theme/tokens';
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+import { Column, Row } from './layout';
+
+function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function BackButton(): ReactNode {
+  return (
+    <IconButton icon="back" label={strings.common.back} onPress={goBack} />
+  );
+}
+
+export function SearchButton(): ReactNode {
+  return (
+    <IconButton
+      icon="search"
+      label={strings.common.searchStations}
+      onPress={() => router.push(routes.search)}
+    />
+  );
+}
+
+export function HeaderBar({
+  children,
+}: {
+  readonly children: ReactNode;
+}): ReactNode {
+  return <Row style={styles.bar}>{children}</Row>;
+}
+
+interface HeaderProps {
+  readonly title?: string;
+  readonly subtitle?: ReactNode;
+}
+
+interface DetailHeaderProps extends HeaderProps {
+  readonly leading?: ReactNode;
+  /** For a screen that is not a list and needs the width for its title. */
+  readonly hidesSearch?: boolean;
+  /** Buttons after the search button. */
+  readonly actions?: ReactNode;
+}
+
+/** The header of the first screen of a tab. */
+export function TabHeader({ title, subtitle }: HeaderProps): ReactNode {
+  return (
+    <Row wraps spreads style={styles.bar}>
+      <Column style={styles.tabTitle}>
+        <AppText role="heading" variant="screenTitle">
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="caption" isSecondary>
+            {subtitle}
+          </AppText>
+        )}
+      </Column>
+      <SearchButton />
+    </Row>
+  );
+}
+
+/** The header of a pushed screen. */
+export function DetailHeader({
+  title,
+  subtitle,
+  leading,
+  actions,
+  hidesSearch,
+}: DetailHeaderProps): ReactNode {
+  return (
+    <HeaderBar>
+      <BackButton />
+      {leading}
+      <Column fills style={styles.detailTitle}>
+        {!!title && (
+          <AppText role="heading" variant="cardTitle">
+            {title}
+          </AppText>
+        )}
+        {!!subtitle && (
+          <AppText variant="caption" isSecondary>
+            {subtitle}
+          </AppText>
+        )}
+      </Column>
+      {!hidesSearch && <SearchButton />}
+      {actions}
+    </HeaderBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
+  },
+  tabTitle: { flexShrink: 1 },
+  detailTitle: { paddingLeft: SPACE.xs },
+});
