@@ -1,0 +1,15 @@
+import { parseArgs } from 'node:util';
+
+import { downloadSources } from './download-sources';
+import { runCommand } from './run-command';
+
+void runCommand(async () => {
+  const { values } = parseArgs({
+    options: {
+      output: { type: 'string', default: 'dist/sources' },
+      'base-url': { type: 'string', default: 'https://api.tfl.gov.uk' },
+    },
+  });
+  const filePaths = await downloadSources(values['base-url'], values.output);
+  console.log(`Wrote ${filePaths.length} files to ${values.output}`);
+});
