@@ -1,0 +1,1 @@
+export { LiftOutagesScreen as default } from '@/features/step-free/presentation/lift-outages-screen';

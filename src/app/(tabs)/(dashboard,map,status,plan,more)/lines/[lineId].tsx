@@ -1,0 +1,1 @@
+export { LineDetailScreen as default } from '@/features/line-status/presentation/line-detail-screen';

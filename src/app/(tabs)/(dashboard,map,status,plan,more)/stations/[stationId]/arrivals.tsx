@@ -1,0 +1,1 @@
+export { ArrivalsScreen as default } from '@/features/arrivals/presentation/arrivals-screen';

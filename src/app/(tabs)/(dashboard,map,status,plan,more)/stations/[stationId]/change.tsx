@@ -1,0 +1,1 @@
+export { LineChangeScreen as default } from '@/features/interchanges/presentation/line-change-screen';

@@ -1,0 +1,1 @@
+export { StationDetailScreen as default } from '@/features/station-detail/presentation/station-detail-screen';

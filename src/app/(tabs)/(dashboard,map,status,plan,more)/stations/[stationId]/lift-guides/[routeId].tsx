@@ -1,0 +1,1 @@
+export { LiftGuideScreen as default } from '@/features/step-free/presentation/lift-guide-screen';

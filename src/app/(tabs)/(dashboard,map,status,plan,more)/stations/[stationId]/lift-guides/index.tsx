@@ -1,0 +1,1 @@
+export { LiftGuidesScreen as default } from '@/features/step-free/presentation/lift-guides-screen';

@@ -1,0 +1,1 @@
+export { ToiletFinderScreen as default } from '@/features/toilets/presentation/toilet-finder-screen';

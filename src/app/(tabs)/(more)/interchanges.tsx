@@ -1,0 +1,1 @@
+export { InterchangesScreen as default } from '@/features/interchanges/presentation/interchanges-screen';

@@ -1,0 +1,1 @@
+export { JourneyDetailScreen as default } from '@/features/journeys/presentation/journey-detail-screen';

@@ -1,0 +1,1 @@
+export { StartTabRedirect as default } from '@/features/settings/presentation/start-tab-redirect';
