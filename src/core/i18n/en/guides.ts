@@ -66,6 +66,10 @@ export const guides = {
     take: (means: string, direction: 'up' | 'down' | undefined) =>
       direction ? `Take ${means} ${direction}` : `Take ${means}`,
     toArea: (name: string) => `To ${name}`,
+    toEntrance: ({ name, isNameEstimated }: EntranceName) =>
+      name
+        ? `To the entrance ${isNameEstimated ? 'near' : 'on'} ${name}`
+        : 'To the entrance',
     startOn: (platform: string) => `Start on ${platform}`,
     goTo: (platform: string) => `Go to ${platform}`,
   },

@@ -4,7 +4,7 @@ import type { Hop, Line, LineRoute } from './line';
 
 export function getRouteHops(
   line: Pick<Line, 'hops'>,
-  route: LineRoute
+  route: Pick<LineRoute, 'hopIndexes'>
 ): Hop[] {
   return route.hopIndexes.map((index) => getElement(line.hops, index));
 }
@@ -19,13 +19,20 @@ export function getStationIdsOfHops(hops: readonly Hop[]): string[] {
 
 /** Returns the rest of each route of `line` that leaves from a platform. */
 export function getOnwardHops(line: Line, platformId: string): Hop[][] {
-  return line.routes.flatMap((route) => {
-    const hops = getRouteHops(line, route);
-    const startIndex = hops.findIndex((hop) =>
-      hop.departurePlatformIds.includes(platformId)
+  const firstHops = line.hops.filter((hop) =>
+    hop.departurePlatformIds.includes(platformId)
+  );
+  return firstHops
+    .map((hop) => line.hops.indexOf(hop))
+    .flatMap((firstIndex) =>
+      line.routes
+        .filter(({ hopIndexes }) => hopIndexes.includes(firstIndex))
+        .map(({ hopIndexes }) =>
+          getRouteHops(line, {
+            hopIndexes: hopIndexes.slice(hopIndexes.indexOf(firstIndex)),
+          })
+        )
     );
-    return startIndex < 0 ? [] : [hops.slice(startIndex)];
-  });
 }
 
 /** Returns the key of the track between two adjacent stations, in either direction. */

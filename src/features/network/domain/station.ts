@@ -22,6 +22,11 @@ export interface Station extends Coordinates {
   readonly modes: readonly Mode[];
   readonly lineIds: readonly string[];
   readonly stepFreeRating: StepFreeRating;
+  /** The hours, Monday to Saturday, if the only step-free entrance is not always open. */
+  readonly stepFreeHours?: {
+    readonly opensAt: string;
+    readonly closesAt: string;
+  };
   /** "1" or "2/3". Empty outside the fare zones. */
   readonly zone: string;
   readonly toiletIds: readonly string[];
@@ -106,6 +111,11 @@ export interface Lift {
   readonly restrictions: readonly Restriction[];
   /** The id of the same physical lift at a linked station. */
   readonly sharedLiftId?: string;
+}
+
+/** A stairlift does not take every wheelchair, so its station is at most partly step-free. */
+export function isStairlift(lift: Lift): boolean {
+  return lift.restrictions.some(({ kind }) => kind === 'stairlift');
 }
 
 export interface Entrance {

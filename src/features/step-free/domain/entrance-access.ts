@@ -1,4 +1,8 @@
-import type { Entrance, Station } from '@/features/network/domain/station';
+import {
+  type Entrance,
+  isStairlift,
+  type Station,
+} from '@/features/network/domain/station';
 import {
   findPath,
   type GraphEdge,
@@ -56,9 +60,7 @@ export function getEntranceAccess(
     isCutOff(station, conditions, entrance.id)
   )
     return 'lost';
-  const hasStairlift = station.lifts.some((lift) =>
-    lift.restrictions.some(({ kind }) => kind === 'stairlift')
-  );
-  if (streetAccess === 'unconfirmed' || hasStairlift) return 'unconfirmed';
+  if (streetAccess === 'unconfirmed' || station.lifts.some(isStairlift))
+    return 'unconfirmed';
   return streetAccess === 'unchecked' ? 'unchecked' : 'full';
 }

@@ -1,6 +1,10 @@
 import { isDefined } from '@/core/collections/collections';
 import { findPlatformAtNode } from '@/features/network/domain/platforms';
-import type { Platform, Station } from '@/features/network/domain/station';
+import {
+  isStairlift,
+  type Platform,
+  type Station,
+} from '@/features/network/domain/station';
 import {
   findPath,
   type PathEdge,
@@ -79,9 +83,8 @@ export function findOpenPath(
     station.graph,
     ends,
     (edge) =>
-      !blockedIds.some(
-        (id) => id === edge.liftId || id === station.graph[edge.to]?.entranceId
-      )
+      !blockedIds.includes(edge.liftId ?? '') &&
+      !blockedIds.includes(station.graph[edge.to]?.entranceId ?? '')
   );
 }
 
@@ -149,11 +152,20 @@ function hasDenial(
   );
 }
 
+/** Whether any of `platforms` is closed. */
+export function isClosed(
+  conditions: StationConditions,
+  platforms: readonly Platform[]
+): boolean {
+  return hasDenial(conditions, 'closure', platforms);
+}
+
 function usesStairlift(station: Station, path: PathSummary): boolean {
-  return station.lifts.some(
-    (lift) =>
-      lift.restrictions.some(({ kind }) => kind === 'stairlift') &&
-      path.liftIds.includes(lift.id)
+  return (
+    station.stepFreeRating === 'partial' &&
+    station.lifts.some(
+      (lift) => isStairlift(lift) && path.liftIds.includes(lift.id)
+    )
   );
 }
 
@@ -168,8 +180,7 @@ export function getRouteAccess(
 ): RouteAccess {
   const endPlatforms = getEndPlatforms(station, ends);
   const usualPath = station.usualPaths[ends.from]?.[ends.to];
-  if (hasDenial(conditions, 'closure', endPlatforms))
-    return { status: 'closed' };
+  if (isClosed(conditions, endPlatforms)) return { status: 'closed' };
   if (usualPath && ends.from === ends.to)
     return { status: 'stepFree', path: usualPath, isDetour: false };
   if (endPlatforms.some((platform) => !platform.hasRouteInformation))

@@ -1,9 +1,17 @@
+import { getMapValue } from '@/core/collections/collections';
 import type { LiftStatus } from '@/features/live-data/domain/lift-state';
 import type { Network } from '@/features/network/domain/network';
-import type { Station } from '@/features/network/domain/station';
+import type { Platform, Station } from '@/features/network/domain/station';
 
 import type { Denial } from './denial';
-import { getEntryEnds, getRouteAccess, type RouteAccess } from './route-access';
+import type { AccessContext } from './nearest-step-free';
+import {
+  getAccessPath,
+  getEntryEnds,
+  getRouteAccess,
+  isClosed,
+  type RouteAccess,
+} from './route-access';
 import {
   createConditionsReader,
   type LiveInputs,
@@ -71,9 +79,12 @@ function findRedStatus(
   conditions: StationConditions
 ): PinStatus | undefined {
   if (station.stepFreeRating === 'none') return undefined;
-  const accesses = getEntryAccesses(station, conditions);
-  if (accesses.every(({ status }) => status === 'closed')) return 'closed';
-  if (!accesses.some((access) => 'path' in access)) return 'noAccess';
+  const getAccess = (platform: Platform): RouteAccess =>
+    getRouteAccess(station, conditions, getEntryEnds(platform));
+  if (station.platforms.every((platform) => isClosed(conditions, [platform])))
+    return 'closed';
+  if (!station.platforms.some((platform) => getAccessPath(getAccess(platform))))
+    return 'noAccess';
   const lifts = station.lifts.filter((lift) => lift.isStreetToPlatform);
   return lifts.length > 0 &&
     lifts.every((lift) => conditions.outLiftIds.includes(lift.id))
@@ -122,6 +133,16 @@ export function getNetworkAccess(
       ];
     })
   );
+}
+
+export function createAccessContext(
+  network: Network,
+  accesses: ReadonlyMap<string, StationAccess>
+): AccessContext {
+  return {
+    network,
+    getConditions: (station) => getMapValue(accesses, station.id).conditions,
+  };
 }
 
 export type StreetAccess =

@@ -17,7 +17,7 @@ import type { Station } from '@/features/network/domain/station';
 import { createPlatformDenial, type Denial } from './denial';
 import { parseClosure, parseMessage } from './messages/parse-message';
 import type { ScopeContext } from './messages/platform-scope';
-import { getOpeningHoursDenials } from './opening-hours';
+import { isOutsideStepFreeHours } from './opening-hours';
 
 /** Whether a response is too old to show that nothing is wrong. What it reports as wrong still stands. */
 export function isExpired(fetchedAtMs: number, nowMs: number): boolean {
@@ -158,7 +158,9 @@ export function createConditionsReader(
         unknownLiftIds.push(id);
     }
     const messages = readMessages(station, atMs);
-    const denials = getOpeningHoursDenials(network, station, atMs);
+    const denials: Denial[] = isOutsideStepFreeHours(station, atMs)
+      ? [createPlatformDenial('street', station.platforms)]
+      : [];
     for (const message of messages) {
       if (message.kind !== 'upcomingNotice') denials.push(...message.denials);
     }

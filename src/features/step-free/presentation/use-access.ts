@@ -11,7 +11,10 @@ import {
 import { useNetwork } from '@/features/network/presentation/network-context';
 
 import type { AccessContext } from '../domain/nearest-step-free';
-import type { StationAccess } from '../domain/station-access';
+import {
+  createAccessContext,
+  type StationAccess,
+} from '../domain/station-access';
 import type { AccessStore } from './access-store';
 
 export const [AccessStoreContext, useAccessStore] =
@@ -32,10 +35,7 @@ export function useAccessContext(): AccessContext {
   const network = useNetwork();
   const accesses = useNetworkAccess();
   return useMemo(
-    () => ({
-      network,
-      getConditions: (station) => getMapValue(accesses, station.id).conditions,
-    }),
+    () => createAccessContext(network, accesses),
     [network, accesses]
   );
 }

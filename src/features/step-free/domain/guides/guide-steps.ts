@@ -125,6 +125,15 @@ function getVerticalDirection(
   return rise < 0 ? 'down' : undefined;
 }
 
+function describePassageEnd(
+  context: GuideContext,
+  { from, to }: PathEnds
+): string {
+  const { kind, name } = getElement(context.graph, to);
+  if (kind === 'entrance') return text.toEntrance(findEntrance(context, to));
+  return name === context.graph[from]?.name ? '' : text.toArea(name);
+}
+
 function describeRun(context: GuideContext, { kind, edges }: EdgeRun): Step[] {
   const { network, graph } = context;
   const { from, liftId } = edges[0];
@@ -139,10 +148,16 @@ function describeRun(context: GuideContext, { kind, edges }: EdgeRun): Step[] {
     detail: text.toArea(destination),
   };
   if (kind === 'passage') {
-    const detail = destination === graph[from]?.name ? '' : step.detail;
-    return minutes < MIN_PASSAGE_MINUTES
-      ? []
-      : [{ ...step, text: text.followPassage, detail }];
+    // The walk to a platform is that platform's own step.
+    if (minutes < MIN_PASSAGE_MINUTES || graph[to]?.kind === 'platform')
+      return [];
+    return [
+      {
+        ...step,
+        text: text.followPassage,
+        detail: describePassageEnd(context, { from, to }),
+      },
+    ];
   }
   const means = liftId ? network.getLift(liftId).name : text.means[kind];
   return [

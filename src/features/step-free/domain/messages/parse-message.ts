@@ -15,6 +15,17 @@ export interface MessageContext extends ScopeContext {
   readonly hasKnownLifts: boolean;
 }
 
+// Every statement contains one of these. Most notices contain none, and need no parsing.
+const KEYWORDS = [
+  'step',
+  'lift',
+  'ramp',
+  'wheelchair',
+  'access',
+  'closed',
+  'trains',
+];
+
 const WHOLE_STATION =
   /^(?:(?:at|to|from|to\/from|throughout) (?:this|the|the whole) station|here|today)?$/;
 const STREET_LEVEL = /(?:^|\b(?:the|to|from|between|and) )street\b/;
@@ -151,6 +162,10 @@ export function parseMessage(
   context: MessageContext,
   message: string
 ): Denial[] {
+  const lowerCaseMessage = message.toLowerCase();
+  if (!KEYWORDS.some((keyword) => lowerCaseMessage.includes(keyword)))
+    return [];
+
   const { hasHeadline, sentences } = splitSentences(message);
   const statements = sentences.flatMap(
     (sentence) => parseStatement(sentence) ?? []

@@ -3,15 +3,17 @@ const LINE_WORDS =
 
 // After these, a line's name equals its id, and "and" no longer occurs inside a list.
 const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
-  [/['’]|(?<=\bst)\./g, ''],
-  [/\s*&\s*/g, ' and '],
-  [/\s+/g, ' '],
-  [/step ?[-–]? ?free/g, 'step free'],
+  [/n['’]t\b/g, ' not'],
+  [/['’]/g, ''],
+  [/\bst\./g, 'st'],
+  [/&/g, ' and '],
+  [/\s\s+|[^\S ]/g, ' '],
+  [/step ?[-\u2010-\u2014]? ?free/g, 'step free'],
   [/platfrom/g, 'platform'],
   [/\b(hamm\w* and city|h and c)\b/g, 'hammersmith-city'],
   [/waterloo and city/g, 'waterloo-city'],
   [/docklands light railway/g, 'dlr'],
-  [/(?<=\b(?:\d+[ab]?|a)) (?:and|or) (?=(?:\d+[ab]?|b)\b)/g, ', '],
+  [/\b(\d+[ab]?|a) (?:and|or) (?=(?:\d+[ab]?|b)\b)/g, '$1, '],
   [
     new RegExp(
       ` and (?<=(?:${LINE_WORDS}|bound) and )(?=${LINE_WORDS}|\\w+bound)`,

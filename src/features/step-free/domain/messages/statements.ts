@@ -28,25 +28,42 @@ const SCOPED_PATTERNS = [
     new RegExp(`\\blifts?\\b(?: \\w{1,2}(?= is))?(.*?) ${UNAVAILABLE}(.*)`),
   ],
   ['liftOut', /\bno lifts? (?:service|access|in service)(.*)/],
-  ['closure', /([^,:]*trains) (?:will|do|are) not (?:call|stop)/],
+  ['closure', /(?:^|[,:])([^,:]*trains) (?:will|do|are) not (?:call|stop)/],
   // The lookbehind rejects "the stairs to platform 2 are closed".
   [
     'closure',
-    /([^,:]*(?<!\b(?:between|to|on|from|at) (?:the |these )?(?:\S+ line |\w+bound )*)platforms?(?: [\d, ]+)?)(?: at [\w ]+?)? (?:is|are|will be) closed/,
+    /(?:^|[,:])([^,:]*(?=platform)(?<!\b(?:between|to|on|from|at) (?:the |these )?(?:\S+ line |\w+bound )*)platforms?(?: [\d, ]+)?)(?: at [\w ]+?)? (?:is|are|will be) closed/,
   ],
 ] as const;
 
-const ACCESS_TERM = /step free|\blifts?\b|\bramps?\b|wheelchair|level access/;
-const BOARDING_AID =
-  /(?:boarding|mini) ramps?|ramps? providing level access|between (?:the )?(?:platforms? and (?:the )?trains?|trains? and (?:the )?platforms?)/;
-const NEGATION =
-  /\b(?:no|not|cannot|isnt|arent|unable|unavailable|suspended|withdrawn|out of (?:service|order|use))\b/;
+const ACCESS_TERM = /step free|\bramps?\b|wheelchair|level access/;
+const LIFT_TERM = /\blifts?\b/;
+const PROBLEM_TERM =
+  /\b(?:no|not|cannot|without|unable|unavailable|suspended|withdrawn|out of|lost|loss|broken|fault|faulty|failed|failure|closed|affected|disrupted|limited|restricted)\b/;
 
-const BYPASS =
-  /\b(?:use|using|via)\b.*\b(?:entrance|ramps?|lifts?)\b|\benter (?:the station )?via|alternative lift/;
-// A bus, a train or another station's entrance is not a way through this station.
-const ELSEWHERE =
-  /\bbus(?:es)?\b(?! station)|\btake\b.*\btrain\b|\b(?:change|alight) at\b|\b(?:travel|go|continue) to\b|\bnearby\b|(?:entrance|ramps?|lifts?) at (?!the |this )|\b(?:use|via) (?!the )[\w ]+ station/;
+const BOARDING_AID_PATTERNS = [
+  /(?:boarding|mini) ramps?|ramps? providing level access/,
+  /between (?:the )?(?:platforms? and (?:the )?trains?|trains? and (?:the )?platforms?)/,
+];
+
+const STREET_NAME =
+  '(?:\\w+ ){1,3}(?:road|rd|street|st|lane|way|square|place|approach)';
+
+// A bypass restores access, so only these exact forms count as one.
+const BYPASS_PATTERNS = [
+  /\b(?:use|using|via) (?:the )?(?:other |alternative |main |side )?(?:entrance|ramps?|lifts?)\b/,
+  /\benter via the (?:car park|concourse)\b|alternative lift is available/,
+  new RegExp(
+    `\\b(?:use|using|via) ${STREET_NAME} entrance|\\benter via ${STREET_NAME}$`
+  ),
+];
+
+// A bus, a train, another station and a route with steps are not step-free ways through this station.
+const NOT_A_BYPASS_PATTERNS = [
+  /\bbus(?:es)?\b(?! station)|\btake\b.*\btrain\b|\b(?:change|alight) at\b|\b(?:travel|go|continue) to\b/,
+  /\bnearby\b|(?:entrance|ramps?|lifts?) at (?!the station|this )/,
+  /\b(?:stairs|staircase|steps|escalators?)\b/,
+];
 
 const CAUSE_OR_DURATION =
   /\s*\b(?:due to|because|while|until|from now|this is)\b.*/;
@@ -59,13 +76,18 @@ function cleanScope(scope: string): string {
     .trim();
 }
 
+function matchesAny(sentence: string, patterns: readonly RegExp[]): boolean {
+  return patterns.some((pattern) => pattern.test(sentence));
+}
+
 export function parseStatement(sentence: string): Statement | undefined {
-  if (!NEGATION.test(sentence) && !sentence.includes('closed')) {
-    return BYPASS.test(sentence) && !ELSEWHERE.test(sentence)
-      ? { kind: 'bypass', scope: sentence }
-      : undefined;
+  if (!PROBLEM_TERM.test(sentence)) {
+    const isBypass =
+      matchesAny(sentence, BYPASS_PATTERNS) &&
+      !matchesAny(sentence, NOT_A_BYPASS_PATTERNS);
+    return isBypass ? { kind: 'bypass', scope: sentence } : undefined;
   }
-  if (BOARDING_AID.test(sentence))
+  if (matchesAny(sentence, BOARDING_AID_PATTERNS))
     return {
       kind: 'boardingRamps',
       removesLevelAccess: !sentence.includes('boarding ramp'),
@@ -76,5 +98,6 @@ export function parseStatement(sentence: string): Statement | undefined {
     if (match)
       return { kind, scope: match.slice(1).map(cleanScope).join(' ').trim() };
   }
-  return ACCESS_TERM.test(sentence) ? { kind: 'unrecognised' } : undefined;
+  if (ACCESS_TERM.test(sentence)) return { kind: 'unrecognised' };
+  return LIFT_TERM.test(sentence) ? { kind: 'liftOut', scope: '' } : undefined;
 }
