@@ -37,7 +37,10 @@ export function getPlatformsName(
   const linePlatforms = allPlatforms.filter((platform) =>
     lines.some((line) => servesLine(platform, line.id))
   );
-  if (lines.length > 1 && platforms.length < linePlatforms.length)
+  const hasMixedLines = platforms.some(
+    (platform) => platform.services.length < lines.length
+  );
+  if (hasMixedLines && platforms.length < linePlatforms.length)
     return formatPlatformNumbers(platforms);
   if (linePlatforms.length === allPlatforms.length) {
     return platforms.length > 3 && platforms.length === allPlatforms.length

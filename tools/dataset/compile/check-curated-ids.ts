@@ -10,6 +10,7 @@ import {
 import {
   JUNCTION_PLATFORMS,
   REVERSED_STOP_IDS,
+  UNKNOWN_DIRECTION_PLATFORMS,
   USUAL_PLATFORM_NUMBERS,
 } from '../curated/hop-platforms';
 import { INTERCHANGE_ENDS } from '../curated/interchange-ends';
@@ -26,6 +27,7 @@ const CURATED_IDS: Readonly<Record<string, readonly string[]>> = {
   ],
   'hop-platforms.ts': [
     ...Object.keys(JUNCTION_PLATFORMS),
+    ...Object.keys(UNKNOWN_DIRECTION_PLATFORMS),
     ...Object.values(JUNCTION_PLATFORMS)
       .flat()
       .flatMap(({ from, to }) => [...from, ...to]),

@@ -8,6 +8,7 @@ import type {
   PlatformService,
 } from '@/features/network/domain/station';
 
+import { UNKNOWN_DIRECTION_PLATFORMS } from '../curated/hop-platforms';
 import { LINE_DEFINITIONS } from '../curated/lines';
 import type { PlatformRow, ServiceRow } from '../sources/station-data';
 import {
@@ -78,7 +79,11 @@ export function compilePlatforms(records: StationRecords): Platform[] {
         id: row.UniqueId,
         nodeIndex: index + 1,
         number: row.PlatformNumber,
-        direction: row.CardinalDirection,
+        direction: UNKNOWN_DIRECTION_PLATFORMS[row.StationUniqueId]?.includes(
+          row.PlatformNumber
+        )
+          ? undefined
+          : row.CardinalDirection,
 
         hasRouteInformation: row.HasStepFreeRouteInformation,
         isSharedWithNationalRail,

@@ -9,10 +9,11 @@ import {
   getLineGroups,
   getPlatformLineIds,
 } from '@/features/network/domain/platforms';
-import type {
-  ArrivalSource,
-  Station,
-  StepFreeRating,
+import {
+  type ArrivalSource,
+  isStairlift,
+  type Station,
+  type StepFreeRating,
 } from '@/features/network/domain/station';
 import {
   findPath,
@@ -65,12 +66,24 @@ function getStepFreeRating({
       usualPaths[STREET_NODE_INDEX]?.[platform.nodeIndex]
   ).length;
   if (stepFreeCount === 0) return 'none';
-  const hasStairlift = lifts.some((lift) =>
-    lift.restrictions.some(({ kind }) => kind === 'stairlift')
-  );
-  return stepFreeCount === platforms.length && !hasStairlift
+  return stepFreeCount === platforms.length && !lifts.some(isStairlift)
     ? 'full'
     : 'partial';
+}
+
+function findStepFreeHours(
+  { platforms }: StationContext,
+  entrances: readonly CompiledEntrance[]
+): Station['stepFreeHours'] {
+  const hours = platforms
+    .flatMap((platform) => platform.restrictions)
+    .find((restriction) => restriction.kind === 'mondayToSaturdayEntrance');
+  const hasOtherEntrance = entrances.some(
+    ({ entrance }) => entrance.stepFree && entrance.name !== hours?.entrance
+  );
+  return hours && !hasOtherEntrance
+    ? { opensAt: hours.opensAt, closesAt: hours.closesAt }
+    : undefined;
 }
 
 function getArrivalSources(
@@ -137,6 +150,7 @@ export function compileStation(
     modes: MODES.filter((mode) => lines.some((line) => line.mode === mode)),
     lineIds,
     stepFreeRating: getStepFreeRating({ platforms, lifts, usualPaths }),
+    stepFreeHours: findStepFreeHours(context, entrances),
     zone: records.station.FareZones.filter((zone) => /^\d+$/.test(zone)).join(
       '/'
     ),

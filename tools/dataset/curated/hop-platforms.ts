@@ -125,3 +125,11 @@ export const WRONG_DIRECTION_PLATFORM_IDS: readonly string[] = [
   'HUBBDS-Plat02-EB-central',
   '940GZZLUMED-Plat01-WB-central',
 ];
+
+/** Platforms at which live arrivals show trains against the published direction. They get no direction. */
+export const UNKNOWN_DIRECTION_PLATFORMS: Readonly<
+  Record<string, readonly string[]>
+> = {
+  '910GWHMDSTD': ['1', '2'],
+  HUBBKG: ['1'],
+};
