@@ -14,6 +14,8 @@ import { Card } from './card';
 import { Row } from './layout';
 
 const PULSE_DURATION_MS = 800;
+// Finite, because a card that is off screen is not requested and stays a skeleton.
+const PULSE_COUNT = 36;
 const ROW_WIDTHS: readonly DimensionValue[] = ['55%', '40%', '62%'];
 
 /** Pulsing placeholder rows. Reanimated stops the pulse under Reduce Motion. */
@@ -28,7 +30,11 @@ export function SkeletonRows({
   useEffect(
     () =>
       opacity.set(
-        withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true)
+        withRepeat(
+          withTiming(0.5, { duration: PULSE_DURATION_MS }),
+          PULSE_COUNT,
+          true
+        )
       ),
     [opacity]
   );

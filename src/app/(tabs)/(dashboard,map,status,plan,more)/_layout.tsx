@@ -1,3 +1,4 @@
+export { RecoveryScreen as ErrorBoundary } from '@/core/errors/recovery-screen';
 export { AppStack as default } from '@/core/navigation/app-stack';
 
 // Each tab's stack starts on that tab's screen, also under a deep link.

@@ -20,12 +20,15 @@ export interface TransferSides {
   readonly to?: readonly Platform[];
 }
 
+const STREET_SIDE = [{ nodeIndex: STREET_NODE_INDEX }];
+
 export function getCandidateEnds(sides: TransferSides): PathEnds[] {
-  const getNodeIndexes = (platforms?: readonly Platform[]): number[] =>
-    platforms?.map((platform) => platform.nodeIndex) ?? [STREET_NODE_INDEX];
-  return getNodeIndexes(sides.from).flatMap((from) =>
-    getNodeIndexes(sides.to).map((to) => ({ from, to }))
-  );
+  const ends: PathEnds[] = [];
+  for (const from of sides.from ?? STREET_SIDE) {
+    for (const to of sides.to ?? STREET_SIDE)
+      ends.push({ from: from.nodeIndex, to: to.nodeIndex });
+  }
+  return ends;
 }
 
 function getAccessReason(access: RouteAccess): IssueReason | undefined {

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import { useClockValue } from '@/core/time/clock';
 import { MINUTE_MS } from '@/core/time/durations';
-import { getFeedValue } from '@/features/live-data/data/feed';
-import {
-  type NetworkFeed,
-  WHOLE_NETWORK,
-} from '@/features/live-data/data/live-data';
+import type { NetworkFeed } from '@/features/live-data/data/live-data';
 import { useLiveData } from '@/features/live-data/presentation/live-data-context';
+import {
+  NETWORK_QUERIES,
+  useFeedSelector,
+  useFeedValues,
+} from '@/features/live-data/presentation/use-feed';
 import { useDetailedLineStatuses } from '@/features/live-data/presentation/use-line-statuses';
 import { useNetwork } from '@/features/network/presentation/network-context';
 import {
@@ -25,11 +25,15 @@ function useExpiringValue<Value>(feed: NetworkFeed<Value>): {
   readonly value?: Value;
   readonly isCurrent: boolean;
 } {
-  const state = useStore(feed.store, () => feed.getState(WHOLE_NETWORK));
-  const isCurrent = useClockValue(
-    (nowMs) => state.status === 'ready' && !isExpired(state.fetchedAtMs, nowMs)
-  );
-  return { value: getFeedValue(state), isCurrent };
+  const selection = { feed, queries: NETWORK_QUERIES };
+  return {
+    value: useFeedValues(selection)[0],
+    isCurrent: useFeedSelector(
+      selection,
+      ([state], nowMs) =>
+        state?.status === 'ready' && !isExpired(state.fetchedAtMs, nowMs)
+    ),
+  };
 }
 
 /** The result changes whenever lifts, notices or line statuses do, so journeys are checked again. */

@@ -9,7 +9,7 @@ import { useDeepSelector } from '@/core/state/use-deep-selector';
 import { useClockValue } from '@/core/time/clock';
 import { SECOND_MS } from '@/core/time/durations';
 
-import { type Feed, getFeedValue } from '../data/feed';
+import { type Feed, type FeedState, getFeedValue } from '../data/feed';
 import { WHOLE_NETWORK } from '../data/live-data';
 import { type Freshness, getFreshness } from '../domain/freshness';
 import { useIsOnline } from './live-data-context';
@@ -48,37 +48,44 @@ export function useFeedValues<Query, Value>({
   );
 }
 
+/** Derives a value from the queries' states and the time, and re-renders only when that value changes. */
+export function useFeedSelector<Query, Value, Selected>(
+  { feed, queries }: FeedSelection<Query, Value>,
+  selectValue: (states: readonly FeedState<Value>[], nowMs: number) => Selected
+): Selected {
+  const selectCurrentValue = (): Selected =>
+    selectValue(queries.map(feed.getState), Date.now());
+  useDeepSelector(feed.store, selectCurrentValue);
+  return useClockValue(selectCurrentValue);
+}
+
 export interface FeedHealth {
   readonly isOnline: boolean;
   /** True if a query has neither a value nor an error yet. */
   readonly isLoading: boolean;
   readonly error?: RequestError;
   /** Of the oldest value. Absent if nothing has loaded. */
-  readonly fetchedAtMs?: number;
   readonly freshness?: Freshness;
 }
 
-export function useFeedHealth<Query, Value>({
-  feed,
-  queries,
-}: FeedSelection<Query, Value>): FeedHealth {
+export function useFeedHealth<Query, Value>(
+  selection: FeedSelection<Query, Value>
+): FeedHealth {
   const isOnline = useIsOnline();
-  const { fetchedAtMs, ...progress } = useDeepSelector(feed.store, () => {
-    const states = queries.map(feed.getState);
+  return useFeedSelector(selection, (states, nowMs) => {
     const fetchTimesMs = states.flatMap((state) =>
       state.status === 'ready' ? state.fetchedAtMs : []
     );
     return {
+      isOnline,
       isLoading: states.some((state) => state.status === 'loading'),
       error: states
         .map((state) => (state.status === 'loading' ? undefined : state.error))
         .find(isDefined),
-      fetchedAtMs:
-        fetchTimesMs.length > 0 ? Math.min(...fetchTimesMs) : undefined,
+      freshness:
+        fetchTimesMs.length > 0
+          ? getFreshness(Math.min(...fetchTimesMs), nowMs)
+          : undefined,
     };
   });
-  const freshness = useClockValue((nowMs) =>
-    fetchedAtMs === undefined ? undefined : getFreshness(fetchedAtMs, nowMs)
-  );
-  return { isOnline, ...progress, fetchedAtMs, freshness };
 }

@@ -19,8 +19,9 @@ export function findRoute(
 ): RoutingEdge[] | undefined {
   const { origin } = getMapValue(graph.stations, fromStationId);
   const { destination } = getMapValue(graph.stations, toStationId);
-  const costs = new Float64Array(graph.edges.length).fill(Infinity);
-  const incomingEdges = new Array<RoutingEdge | undefined>(graph.edges.length);
+  const { edges } = graph;
+  const costs = new Float64Array(edges.length).fill(Infinity);
+  const incomingEdges = new Array<RoutingEdge | undefined>(edges.length);
   const queue = new FlatQueue<number>();
   costs[origin] = 0;
   queue.push(origin, 0);
@@ -31,7 +32,7 @@ export function findRoute(
     node = queue.pop()
   ) {
     const nodeCost = costs[node] ?? Infinity;
-    for (const edge of graph.edges[node] ?? []) {
+    for (const edge of edges[node] ?? []) {
       const cost =
         nodeCost +
         edge.minutes +
@@ -39,7 +40,9 @@ export function findRoute(
       if (cost < (costs[edge.to] ?? Infinity)) {
         costs[edge.to] = cost;
         incomingEdges[edge.to] = edge;
-        queue.push(edge.to, cost);
+        // A dead end need not be expanded.
+        if (edge.to === destination || edges[edge.to]?.length)
+          queue.push(edge.to, cost);
       }
     }
   }

@@ -50,6 +50,12 @@ interface CallNode extends CallPoint {
   readonly node: number;
 }
 
+/** Being on a train at the end of one hop. */
+interface RideNode {
+  readonly node: number;
+  readonly step: RideStep;
+}
+
 export interface StationNodes {
   readonly origin: number;
   readonly destination: number;
@@ -115,33 +121,44 @@ function addLine(graph: RoutingGraph, line: Line): void {
     ),
   }));
 
-  for (const route of line.routes.filter(({ runsAllDay }) => runsAllDay)) {
-    const routeCalls = route.hopIndexes.map((index) =>
-      getElement(calls, index)
+  // Routes are built from their last hop backwards, so that those with the same remainder share nodes.
+  const rides = new Map<string, RideNode>();
+  function getRideNode(
+    hopIndex: number,
+    next: RideNode | undefined
+  ): RideNode | undefined {
+    const { hop, isClosed, boardingNode, alightingNode } = getElement(
+      calls,
+      hopIndex
     );
-    const terminusId = getElement(routeCalls, routeCalls.length - 1).hop
-      .toStationId;
-    let previousNode: number | undefined;
-    for (const { hop, isClosed, boardingNode, alightingNode } of routeCalls) {
-      const node = isClosed ? undefined : addNode(graph);
-      if (node !== undefined) {
-        addEdge(graph, {
-          from: boardingNode,
-          to: node,
-          minutes: WAIT_MINUTES[line.mode] + hop.minutes,
-          step: { kind: 'board', line, hop, terminusId },
-        });
-        addEdge(graph, { from: node, to: alightingNode, minutes: 0 });
-        if (previousNode !== undefined)
-          addEdge(graph, {
-            from: previousNode,
-            to: node,
-            minutes: hop.minutes,
-            step: { kind: 'stay', line, hop, terminusId },
-          });
-      }
-      previousNode = node;
-    }
+    const key = `${hopIndex}>${next?.node}`;
+    if (isClosed || rides.has(key)) return rides.get(key);
+
+    const node = addNode(graph);
+    const terminusId = next?.step.terminusId ?? hop.toStationId;
+    addEdge(graph, {
+      from: boardingNode,
+      to: node,
+      minutes: WAIT_MINUTES[line.mode] + hop.minutes,
+      step: { kind: 'board', line, hop, terminusId },
+    });
+    addEdge(graph, { from: node, to: alightingNode, minutes: 0 });
+    if (next)
+      addEdge(graph, {
+        from: node,
+        to: next.node,
+        minutes: next.step.hop.minutes,
+        step: next.step,
+      });
+    return rides
+      .set(key, { node, step: { kind: 'stay', line, hop, terminusId } })
+      .get(key);
+  }
+
+  for (const route of line.routes.filter(({ runsAllDay }) => runsAllDay)) {
+    let next: RideNode | undefined;
+    for (const hopIndex of [...route.hopIndexes].reverse())
+      next = getRideNode(hopIndex, next);
   }
 }
 
@@ -160,9 +177,13 @@ function addTransfers(
       });
   };
   for (const to of nodes.boarding.values()) addTransfer(undefined, to);
-  for (const from of nodes.alighting.values()) {
+  for (const [fromKey, from] of nodes.alighting) {
     addTransfer(from, undefined);
-    for (const to of nodes.boarding.values()) addTransfer(from, to);
+    for (const [toKey, to] of nodes.boarding) {
+      // Waiting on the same platform gains nothing unless trains leave it for several destinations.
+      if (toKey !== fromKey || graph.edges[to.node]?.length !== 1)
+        addTransfer(from, to);
+    }
   }
 }
 

@@ -4,6 +4,7 @@ import type { Platform, Station } from '@/features/network/domain/station';
 import {
   getAccessPath,
   getRouteAccess,
+  isClosed,
   isUsable,
 } from '@/features/step-free/domain/route-access';
 import type { StationConditions } from '@/features/step-free/domain/station-conditions';
@@ -56,14 +57,21 @@ export function getTransferMinutes(
   to?: CallPoint
 ): number | undefined {
   const { station, conditions, accessLevel } = context;
+  if (!accessLevel) {
+    return [from, to].some(
+      (point) => point && isClosed(conditions, point.platforms)
+    )
+      ? undefined
+      : getStandardMinutes(context, from, to);
+  }
+
   let stepFreeMinutes = 0;
   for (const ends of getCandidateEnds({
     from: from?.platforms,
     to: to?.platforms,
   })) {
     const access = getRouteAccess(station, conditions, ends);
-    if (accessLevel ? !isUsable(access) : access.status === 'closed')
-      return undefined;
+    if (!isUsable(access)) return undefined;
     stepFreeMinutes = Math.max(
       stepFreeMinutes,
       getAccessPath(access)?.minutes ?? 0
@@ -76,5 +84,5 @@ export function getTransferMinutes(
     )
   )
     return undefined;
-  return accessLevel ? stepFreeMinutes : getStandardMinutes(context, from, to);
+  return stepFreeMinutes;
 }

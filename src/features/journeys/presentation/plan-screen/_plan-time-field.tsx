@@ -13,7 +13,7 @@ import { MINUTE_MS } from '@/core/time/durations';
 import { formatLondonTime } from '@/core/time/london-time';
 
 import { MAX_ADVANCE_MS } from '../../domain/plan-form';
-import { useDateTimeField } from '../date-time-field';
+import { type DateTimeFieldProps, useDateTimeField } from '../date-time-field';
 import { usePlanState, usePlanStore } from '../plan-store';
 import { PlanFieldError } from './_plan-field-error';
 
@@ -21,12 +21,32 @@ const text = strings.journeys;
 
 const TIME_MODES = ['now', 'departing', 'arriving'] as const;
 
-export function PlanTimeField(): ReactNode {
+function getMinuteStartMs(epochMs: number): number {
+  return epochMs - (epochMs % MINUTE_MS);
+}
+
+function TimePicker(
+  props: Pick<DateTimeFieldProps, 'valueMs' | 'onChange'>
+): ReactNode {
   const { DateTimeField } = useDateTimeField();
+  const minMs = useClockValue(getMinuteStartMs);
+  return (
+    <>
+      <Footnote>{text.dateAndTime}</Footnote>
+      <DateTimeField
+        {...props}
+        label={text.dateAndTime}
+        minMs={minMs}
+        maxMs={minMs + MAX_ADVANCE_MS}
+      />
+    </>
+  );
+}
+
+export function PlanTimeField(): ReactNode {
   const { updateForm } = usePlanStore();
   const { time } = usePlanState('form');
   const [isExpanded, setIsExpanded] = useState(false);
-  const minuteStartMs = useClockValue((nowMs) => nowMs - (nowMs % MINUTE_MS));
 
   return (
     <Column>
@@ -54,21 +74,18 @@ export function PlanTimeField(): ReactNode {
                 time:
                   timeIs === 'now'
                     ? undefined
-                    : { timeIs, timeMs: time?.timeMs ?? minuteStartMs },
+                    : {
+                        timeIs,
+                        timeMs: time?.timeMs ?? getMinuteStartMs(Date.now()),
+                      },
               })
             }
           />
           {time && (
-            <>
-              <Footnote>{text.dateAndTime}</Footnote>
-              <DateTimeField
-                label={text.dateAndTime}
-                valueMs={time.timeMs}
-                minMs={minuteStartMs}
-                maxMs={minuteStartMs + MAX_ADVANCE_MS}
-                onChange={(timeMs) => updateForm({ time: { ...time, timeMs } })}
-              />
-            </>
+            <TimePicker
+              valueMs={time.timeMs}
+              onChange={(timeMs) => updateForm({ time: { ...time, timeMs } })}
+            />
           )}
         </Column>
       )}

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useIsScreenReaderEnabled } from '@/core/accessibility/screen-reader';
-import { getMapValue } from '@/core/collections/collections';
 import { EmptyState } from '@/core/components/empty-state';
 import { Column } from '@/core/components/layout';
 import { Screen } from '@/core/components/screen';
@@ -17,6 +16,7 @@ import { useNetwork } from '@/features/network/presentation/network-context';
 import { PositionBanner } from '@/features/network/presentation/position-banner';
 import { usePosition } from '@/features/network/presentation/use-position';
 import { openStation } from '@/features/search/presentation/search-screen';
+import { createAccessContext } from '@/features/step-free/domain/station-access';
 import { AccessFeedBanner } from '@/features/step-free/presentation/access-feed-banner';
 import { StationRow } from '@/features/step-free/presentation/station-row';
 import {
@@ -41,13 +41,7 @@ function useFilteredStations(
   return useStore(
     useAccessStore(),
     useShallow((accesses) =>
-      filterStations(
-        {
-          network,
-          getConditions: ({ id }) => getMapValue(accesses, id).conditions,
-        },
-        filters
-      )
+      filterStations(createAccessContext(network, accesses), filters)
     )
   );
 }
