@@ -17,14 +17,18 @@ export async function renderMap(options = {}) {
   return dependencies;
 }
 
-/** Zooms in far enough for the station to have its own pin. */
-export async function zoomToStation({ lat, lon }) {
+export function showWholeNetwork() {
+  return zoomToStation({ lat: 51.5, lon: -0.3 }, 1);
+}
+
+/** By default, zooms in far enough for the station to have its own pin. */
+export async function zoomToStation({ lat, lon }, spanDegrees = 0.002) {
   act(() =>
     getMapView().props.onRegionChangeComplete({
       latitude: lat,
       longitude: lon,
-      latitudeDelta: 0.002,
-      longitudeDelta: 0.002,
+      latitudeDelta: spanDegrees,
+      longitudeDelta: spanDegrees,
     })
   );
   await advanceTime();
