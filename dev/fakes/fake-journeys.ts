@@ -1,8 +1,8 @@
 import { sumBy } from '@/core/collections/collections';
 import { MINUTE_MS } from '@/core/time/durations';
+import { createRoutingGraph } from '@/features/journeys/domain/router/create-routing-graph';
 import { findRoute } from '@/features/journeys/domain/router/find-route';
 import { createItinerary } from '@/features/journeys/domain/router/route-itinerary';
-import { createRoutingGraph } from '@/features/journeys/domain/router/routing-graph';
 import type {
   Itinerary,
   JourneyRequest,

@@ -4,9 +4,9 @@ import { createContext, network } from '@tests/support/network';
 import { listRecordings, readRecording } from '@tests/support/recordings';
 import { createStubbedTfl } from '@tests/support/tfl';
 
-import { getJourneyResults } from '@/features/journeys/domain/check-journey';
+import { getJourneyResults } from '@/features/journeys/domain/journey-results';
+import { createRoutingGraph } from '@/features/journeys/domain/router/create-routing-graph';
 import { planOnDevice } from '@/features/journeys/domain/router/plan-on-device';
-import { createRoutingGraph } from '@/features/journeys/domain/router/routing-graph';
 import { createLiveData } from '@/features/live-data/data/live-data';
 
 import { replayRecording } from './replay';

@@ -9,7 +9,8 @@ import {
 } from '@tests/support/itineraries';
 import { createContext, NOW_MS } from '@tests/support/network';
 
-import { checkJourney, getJourneyResults } from './check-journey';
+import { checkJourney } from './check-journey';
+import { getJourneyResults } from './journey-results';
 
 const KINGS_CROSS = "King's Cross St Pancras";
 const TO_GREEN_PARK = createRailLeg('victoria', KINGS_CROSS, 'Green Park');

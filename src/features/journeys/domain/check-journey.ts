@@ -37,7 +37,7 @@ import {
 import { resolveRide, type Ride, type RideEnd } from './leg-platforms';
 import { getStatusesAt } from './line-disruptions';
 
-type CheckOptions = Pick<JourneyRequest, 'timeMs' | 'accessLevel'>;
+export type CheckOptions = Pick<JourneyRequest, 'timeMs' | 'accessLevel'>;
 
 interface RideLeg {
   readonly leg: ItineraryLeg;
@@ -242,32 +242,5 @@ export function checkJourney(
     verdict: getVerdict(issues),
     issues: sortBy(issues, ({ reason }) => (isBlocking(reason) ? 0 : 1)),
     returnVerdict: getVerdict(returnLegs.flatMap((leg) => leg.issues)),
-  };
-}
-
-const MAX_JOURNEY_COUNT = 5;
-
-export interface JourneyResults {
-  readonly shown: readonly Journey[];
-  readonly hidden: readonly Journey[];
-}
-
-/** In step-free mode, hides every journey that is blocked. */
-export function getJourneyResults(
-  context: JourneyContext,
-  itineraries: readonly Itinerary[],
-  options: CheckOptions
-): JourneyResults {
-  const journeys = itineraries.map((itinerary) =>
-    checkJourney(context, itinerary, options)
-  );
-  const hidden = options.accessLevel
-    ? journeys.filter((journey) => journey.verdict === 'blocked')
-    : [];
-  return {
-    shown: journeys
-      .filter((journey) => !hidden.includes(journey))
-      .slice(0, MAX_JOURNEY_COUNT),
-    hidden,
   };
 }

@@ -19,8 +19,8 @@ import {
 } from 'fast-check';
 
 import { checkJourney } from '../check-journey';
+import { createRoutingGraph } from './create-routing-graph';
 import { planOnDevice } from './plan-on-device';
-import { createRoutingGraph } from './routing-graph';
 
 const KINGS_CROSS = "King's Cross St Pancras";
 const STEP_FREE = { timeMs: NOW_MS, accessLevel: 'platform' };

@@ -11,8 +11,8 @@ import { useNetwork } from '@/features/network/presentation/network-context';
 import { formatLines } from '@/features/network/presentation/network-text';
 
 import { checkJourney } from '../../domain/check-journey';
+import { createRoutingGraph } from '../../domain/router/create-routing-graph';
 import { type NoRoute, planOnDevice } from '../../domain/router/plan-on-device';
-import { createRoutingGraph } from '../../domain/router/routing-graph';
 import { JourneyNotes } from '../journey-notes';
 import { usePlanStore } from '../plan-store';
 import { useJourneyContext } from '../use-journey-context';

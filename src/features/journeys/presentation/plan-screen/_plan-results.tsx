@@ -12,7 +12,7 @@ import type {
 } from '@/features/live-data/domain/itinerary';
 import { useIsOnline } from '@/features/live-data/presentation/live-data-context';
 
-import { getJourneyResults } from '../../domain/check-journey';
+import { getJourneyResults } from '../../domain/journey-results';
 import { MAX_ADVANCE_MS } from '../../domain/plan-form';
 import { JourneyNotes } from '../journey-notes';
 import { formatIssues } from '../journey-text';
