@@ -11,16 +11,14 @@ import {
 } from '@/features/network/domain/platforms';
 import {
   type ArrivalSource,
-  isStairlift,
   type Station,
-  type StepFreeRating,
 } from '@/features/network/domain/station';
 import {
   findPath,
   type StationGraph,
-  STREET_NODE_INDEX,
   summarisePath,
 } from '@/features/network/domain/station-graph';
+import { getStepFreeRating } from '@/features/network/domain/step-free-rating';
 
 import { STATION_ALIASES } from '../curated/aliases';
 import { findLineDefinitions, type LineDefinition } from '../curated/lines';
@@ -53,22 +51,6 @@ function findUsualPaths(
       return path ? summarisePath(graph, path) : null;
     })
   );
-}
-
-function getStepFreeRating({
-  platforms,
-  lifts,
-  usualPaths,
-}: Pick<Station, 'platforms' | 'lifts' | 'usualPaths'>): StepFreeRating {
-  const stepFreeCount = platforms.filter(
-    (platform) =>
-      platform.hasRouteInformation &&
-      usualPaths[STREET_NODE_INDEX]?.[platform.nodeIndex]
-  ).length;
-  if (stepFreeCount === 0) return 'none';
-  return stepFreeCount === platforms.length && !lifts.some(isStairlift)
-    ? 'full'
-    : 'partial';
 }
 
 function findStepFreeHours(
@@ -149,7 +131,7 @@ export function compileStation(
     ),
     modes: MODES.filter((mode) => lines.some((line) => line.mode === mode)),
     lineIds,
-    stepFreeRating: getStepFreeRating({ platforms, lifts, usualPaths }),
+    stepFreeRating: getStepFreeRating({ lifts, usualPaths }, platforms),
     stepFreeHours: findStepFreeHours(context, entrances),
     zone: records.station.FareZones.filter((zone) => /^\d+$/.test(zone)).join(
       '/'

@@ -2,6 +2,7 @@ import { getMapValue } from '@/core/collections/collections';
 import type { LiftStatus } from '@/features/live-data/domain/lift-state';
 import type { Network } from '@/features/network/domain/network';
 import type { Platform, Station } from '@/features/network/domain/station';
+import { getStepFreeRating } from '@/features/network/domain/step-free-rating';
 
 import type { Denial } from './denial';
 import type { AccessContext } from './nearest-step-free';
@@ -39,12 +40,13 @@ export interface StationAccess {
   readonly pinStatus: PinStatus;
 }
 
-/** Returns the access from the street to each platform, in platform order. */
+/** Returns the access from the street to each of `platforms`, in their order. */
 export function getEntryAccesses(
   station: Station,
-  conditions: StationConditions
+  conditions: StationConditions,
+  platforms: readonly Platform[] = station.platforms
 ): RouteAccess[] {
-  return station.platforms.map((platform) =>
+  return platforms.map((platform) =>
     getRouteAccess(station, conditions, getEntryEnds(platform))
   );
 }
@@ -156,16 +158,18 @@ export type StreetAccess =
   | 'unknown'
   | 'none';
 
-/** Summarises how many platforms are step-free from the street now. */
+/** Summarises how many of `platforms` are step-free from the street now. */
 export function getStreetAccess(
   station: Station,
-  conditions: StationConditions
+  conditions: StationConditions,
+  platforms: readonly Platform[] = station.platforms
 ): StreetAccess {
-  const states = getEntryAccesses(station, conditions).map((access) =>
-    access.status === 'unconfirmed' ? access.doubt : access.status
+  const rating = getStepFreeRating(station, platforms);
+  const states = getEntryAccesses(station, conditions, platforms).map(
+    (access) => (access.status === 'unconfirmed' ? access.doubt : access.status)
   );
   if (states.every((state) => state === 'closed')) return 'closed';
-  if (station.stepFreeRating === 'none')
+  if (rating === 'none')
     return states.includes('noRouteInformation') ? 'unknown' : 'none';
   if (
     states.every((state) =>
@@ -175,7 +179,5 @@ export function getStreetAccess(
     return 'lost';
   if (states.includes('lost') || states.includes('closed')) return 'reduced';
   if (states.includes('message')) return 'unconfirmed';
-  return states.includes('liftsUnchecked')
-    ? 'unchecked'
-    : station.stepFreeRating;
+  return states.includes('liftsUnchecked') ? 'unchecked' : rating;
 }

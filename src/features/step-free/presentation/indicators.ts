@@ -4,6 +4,7 @@ import { strings } from '@/core/i18n/strings';
 import type { Tone } from '@/core/theme/palette';
 import type { LiftStatus } from '@/features/live-data/domain/lift-state';
 import type { Platform, Station } from '@/features/network/domain/station';
+import { getStepFreeRating } from '@/features/network/domain/step-free-rating';
 
 import { getBoarding } from '../domain/boarding';
 import {
@@ -71,12 +72,16 @@ const DOUBT_INDICATORS: Readonly<Record<Doubt, Indicator>> = {
 /** The step-free badge of a station in a list. */
 export function getStationIndicator(
   station: Station,
-  conditions: StationConditions
+  conditions: StationConditions,
+  platforms: Station['platforms'] = station.platforms
 ): Indicator {
-  const streetAccess = getStreetAccess(station, conditions);
+  const streetAccess = getStreetAccess(station, conditions, platforms);
   const indicator = ACCESS_INDICATORS[streetAccess];
   return streetAccess === 'unchecked'
-    ? { ...indicator, label: text.usualRatings[station.stepFreeRating] }
+    ? {
+        ...indicator,
+        label: text.usualRatings[getStepFreeRating(station, platforms)],
+      }
     : indicator;
 }
 

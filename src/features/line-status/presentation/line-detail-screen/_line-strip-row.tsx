@@ -12,6 +12,7 @@ import { routes } from '@/core/navigation/routes';
 import { memoiseByValue } from '@/core/state/memoise-by-value';
 import { ICON_SIZE, RADIUS, SPACE } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-palette';
+import { getLinePlatforms } from '@/features/network/domain/platforms';
 import { LineBars } from '@/features/network/presentation/line-marks';
 import { useNetwork } from '@/features/network/presentation/network-context';
 import { formatLines } from '@/features/network/presentation/network-text';
@@ -38,7 +39,8 @@ export const LineStripRow = memoiseByValue(function LineStripRow({
   const station = network.getStation(stop.stationId);
   const access = getStationIndicator(
     station,
-    useStationAccess(station.id).conditions
+    useStationAccess(station.id).conditions,
+    getLinePlatforms(station, lineId)
   );
   const otherLineIds = station.lineIds.filter((id) => id !== lineId);
   const { segmentAbove, segmentBelow, junctionStationIds } = stop;

@@ -20,6 +20,7 @@ export const TRACK_COLUMN_WIDTH = 62;
 const TRACK_X = 38;
 const SIDE_TRACK_X = 16;
 const TRACK_WIDTH = 7;
+const SHADE_WIDTH = 28;
 
 interface RailProps extends LineProps {
   readonly line: Line;
@@ -49,6 +50,8 @@ function Rail({ line, ...geometry }: RailProps): ReactNode {
 interface HalfSegmentProps {
   readonly line: Line;
   readonly segment: StripSegment;
+  /** If false, only the area around the track is shaded. */
+  readonly shadesRow: boolean;
   readonly y1: string;
   readonly y2: string;
 }
@@ -57,6 +60,7 @@ interface HalfSegmentProps {
 function HalfSegment({
   line,
   segment: { status },
+  shadesRow,
   y1,
   y2,
 }: HalfSegmentProps): ReactNode {
@@ -65,8 +69,9 @@ function HalfSegment({
     <>
       {status && (
         <Rect
+          x={shadesRow ? 0 : TRACK_X - SHADE_WIDTH / 2}
           y={y1}
-          width="100%"
+          width={shadesRow ? '100%' : SHADE_WIDTH}
           height="50%"
           fill={palette.tones[getStatusIndicator(status).tone].background}
         />
@@ -98,15 +103,30 @@ export function LineTrack({
 }: LineTrackProps): ReactNode {
   const palette = usePalette();
   const { segmentAbove, segmentBelow, loopPart, junctionStationIds } = stop;
+  const isInsideSection = [segmentAbove, segmentBelow].every(
+    (segment) => !segment || segment.status
+  );
   const isLoopEnd = loopPart === 'start' || loopPart === 'end';
   return (
     <View style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
         {segmentAbove && (
-          <HalfSegment line={line} segment={segmentAbove} y1="0%" y2="50%" />
+          <HalfSegment
+            line={line}
+            segment={segmentAbove}
+            shadesRow={isInsideSection}
+            y1="0%"
+            y2="50%"
+          />
         )}
         {segmentBelow && (
-          <HalfSegment line={line} segment={segmentBelow} y1="50%" y2="100%" />
+          <HalfSegment
+            line={line}
+            segment={segmentBelow}
+            shadesRow={isInsideSection}
+            y1="50%"
+            y2="100%"
+          />
         )}
         {loopPart && (
           <Rail

@@ -36,12 +36,13 @@ function LineDetail({ line }: { readonly line: Line }): ReactNode {
   );
   const [chosenBranch, setChosenBranch] = useState<Branch>();
   const selectedBranch = chosenBranch ?? findMostAffectedBranch(line, statuses);
+  const modeName = strings.station.modes[line.mode];
 
   return (
     <Screen>
       <DetailHeader
         title={line.name}
-        subtitle={strings.station.modes[line.mode]}
+        subtitle={modeName.startsWith(line.name) ? undefined : modeName}
         leading={<LineBar lineId={line.id} shape="stripe" />}
         actions={<SaveToggle kind="line" refId={line.id} name={line.name} />}
       />
