@@ -12,6 +12,7 @@ import { getLinePaths } from '@/features/map/domain/line-paths';
 import { ClusterPin, StationPin } from '@/features/map/presentation/pins';
 import {
   getLineStrokes,
+  MAX_NAMED_LONGITUDE_SPAN,
   type StationMapProps,
 } from '@/features/map/presentation/station-map';
 import {
@@ -41,6 +42,8 @@ interface MarkerProps {
 function getMarkerStyle({ x, y }: Point): ViewStyle {
   return {
     position: 'absolute',
+    width: MIN_TOUCH_TARGET,
+    alignItems: 'center',
     left: x - MIN_TOUCH_TARGET / 2,
     top: y - MIN_TOUCH_TARGET / 2,
   };
@@ -49,12 +52,20 @@ function getMarkerStyle({ x, y }: Point): ViewStyle {
 function StationMarker({
   station,
   point,
+  showsName,
   onPress,
-}: MarkerProps & { readonly station: Station }): ReactNode {
+}: MarkerProps & {
+  readonly station: Station;
+  readonly showsName: boolean;
+}): ReactNode {
   const { label, ...appearance } = useStationPin(station);
   return (
     <Touchable label={label} onPress={onPress} style={getMarkerStyle(point)}>
-      <StationPin {...appearance} isSelected={!onPress} />
+      <StationPin
+        {...appearance}
+        isSelected={!onPress}
+        name={showsName ? station.name : undefined}
+      />
     </Touchable>
   );
 }
@@ -141,6 +152,7 @@ export function SvgStationMap({
     setCamera(requestedCamera);
   }
   const viewport = { ...camera, width: size.width, height: size.height };
+  const showsNames = camera.longitudeSpan <= MAX_NAMED_LONGITUDE_SPAN;
   const gesture = useMemo(
     () =>
       Gesture.Simultaneous(
@@ -188,7 +200,11 @@ export function SvgStationMap({
                 key={station.id}
                 station={station}
                 point={cluster}
-                onPress={() => onSelectStation(station)}
+                showsName={showsNames}
+                onPress={() => {
+                  onSelectStation(station);
+                  setCamera({ ...camera, centre: station });
+                }}
               />
             ) : (
               <ClusterMarker
@@ -209,6 +225,7 @@ export function SvgStationMap({
           {selectedStation && (
             <StationMarker
               station={selectedStation}
+              showsName={showsNames}
               point={projectPoint(viewport, selectedStation)}
             />
           )}

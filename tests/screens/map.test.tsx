@@ -197,3 +197,30 @@ it('starts as a list of the filtered stations under a screen reader', async () =
     'Canada Water, Jubilee and Windrush lines, Not step-free now, No step-free access',
   ]);
 });
+
+describe('station names', () => {
+  it('appear below the pins when the map is zoomed in', async () => {
+    await renderMap();
+
+    await zoomToStation(CANADA_WATER);
+
+    expect(screen.getByText('Canada Water')).toBeOnTheScreen();
+  });
+
+  it('are absent when the map is zoomed out', async () => {
+    await renderMap();
+
+    await zoomToStation(getStation('Reading'), 0.2);
+
+    expect(screen.getByLabelText(/^Reading/)).toBeOnTheScreen();
+    expect(screen.queryByText('Reading')).toBeNull();
+  });
+});
+
+it('does not imply that no lift is out while lifts are unchecked', async () => {
+  await renderMap({ connectivity: createFakeSwitch(false) });
+
+  await pressControl('Lifts out', 'checkbox');
+
+  expect(screen.getByText('Lift status is unknown')).toBeOnTheScreen();
+});

@@ -145,6 +145,7 @@ export const SHOTS: readonly Shot[] = [
   })),
   { name: 'map', path: '/map' },
   { name: 'map-sheet', path: '/map', taps: ['Lifts out', 'Canada Water'] },
+  { name: 'map-nearby', path: '/map', taps: ['My location'] },
   { name: 'map-legend', path: '/map', taps: ['My location', 'Legend'] },
   { name: 'map-list', path: '/map', scenario: 'screen-reader' },
   {

@@ -6,6 +6,10 @@ export const map = {
     title: 'No stations match',
     body: 'No station meets all of these filters right now.',
   },
+  emptyUnchecked: {
+    title: 'Lift status is unknown',
+    body: 'This filter needs live lift status, which couldn’t be checked.',
+  },
   showList: 'Show as a list',
   showMap: 'Show the map',
   stationCount: (count: number) => formatCount(count, 'station'),
@@ -18,11 +22,12 @@ export const map = {
   legend: 'Legend',
   legendItems: {
     green: 'No lift faults reported',
+    greenPartial: 'No lift faults, partly step-free',
     amber: 'A lift is out or access is reduced',
     red: 'No step-free access now, or all lifts out',
-    stepFree: 'Step-free without lifts',
-    partial: 'Partly step-free',
-    stairs: 'Not step-free',
+    stepFree: 'No lifts, step-free',
+    partial: 'No lifts, partly step-free',
+    stairs: 'No lifts, not step-free',
     unknown: 'Lift status unknown',
   },
 } as const;

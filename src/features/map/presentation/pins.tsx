@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { Icon, type IconName } from '@/core/components/icon';
 import { PIN_COLOUR_PAIRS, WHITE } from '@/core/theme/palette';
-import { MIN_TOUCH_TARGET, RADIUS } from '@/core/theme/tokens';
+import { MIN_TOUCH_TARGET, RADIUS, SPACE } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-palette';
 import type { PinColour } from '@/features/step-free/domain/station-access';
 
@@ -45,10 +45,31 @@ export function PinDisc({
   );
 }
 
-export function StationPin(props: Parameters<typeof PinDisc>[0]): ReactNode {
+export const NAMED_PIN_SIZE = { width: 150, height: MIN_TOUCH_TARGET + 10 };
+
+interface StationPinProps extends PinAppearance {
+  readonly isSelected?: boolean;
+  /** Shown below the disc, which makes the pin `NAMED_PIN_SIZE`. */
+  readonly name?: string;
+}
+
+export function StationPin({ name, ...discProps }: StationPinProps): ReactNode {
+  const palette = usePalette();
   return (
-    <View style={[styles.centred, styles.target]}>
-      <PinDisc {...props} />
+    <View collapsable={false} style={name ? styles.namedPin : styles.target}>
+      <View style={[styles.centred, styles.target]}>
+        <PinDisc {...discProps} />
+      </View>
+      {!!name && (
+        <AppText
+          variant="tab"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={[styles.name, { backgroundColor: palette.card }]}
+        >
+          {name}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -63,7 +84,7 @@ export function ClusterPin({
   const palette = usePalette();
   const { amber } = PIN_COLOUR_PAIRS;
   return (
-    <View style={[styles.centred, styles.target]}>
+    <View collapsable={false} style={[styles.centred, styles.target]}>
       <View
         style={[
           styles.centred,
@@ -106,6 +127,14 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   target: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET },
+  namedPin: { ...NAMED_PIN_SIZE, alignItems: 'center' },
+  name: {
+    position: 'absolute',
+    bottom: 0,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.tag,
+  },
   pin: { width: 28, height: 28, borderWidth: 2, borderColor: WHITE },
   selectedPin: { width: 44, height: 44, borderWidth: 3 },
   cluster: { width: 34, height: 34, borderWidth: 3 },

@@ -17,6 +17,9 @@ export const CENTRAL_LONDON: MapCamera = {
   longitudeSpan: 0.115,
 };
 
+/** Pins show their station's name when the map is zoomed in to this span. */
+export const MAX_NAMED_LONGITUDE_SPAN = 0.035;
+
 export interface StationMapProps {
   /** Keeps its identity until the set of stations changes. */
   readonly stations: readonly Station[];

@@ -3,14 +3,21 @@ import { type LatLng, type MapMarkerProps, Marker } from 'react-native-maps';
 
 import type { Coordinates } from '@/core/location/geometry';
 import { memoiseByValue } from '@/core/state/memoise-by-value';
+import { MIN_TOUCH_TARGET } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-palette';
 import type { Station } from '@/features/network/domain/station';
 
-import { ClusterPin, StationPin } from '../pins';
+import { ClusterPin, NAMED_PIN_SIZE, StationPin } from '../pins';
 import { useClusterPin, useStationPin } from '../use-pin';
 
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
+const NAMED_PIN_ANCHOR = {
+  x: 0.5,
+  y: MIN_TOUCH_TARGET / 2 / NAMED_PIN_SIZE.height,
+};
 const TRACKING_DURATION_MS = 500;
+
+export const ShowsNamesContext = createContext(false);
 
 export const SelectedStationContext = createContext<Station | undefined>(
   undefined
@@ -42,7 +49,6 @@ function BitmapMarker({ label, ...markerProps }: BitmapMarkerProps): ReactNode {
       accessible
       role="button"
       accessibilityLabel={label}
-      anchor={CENTRE_ANCHOR}
       tracksViewChanges={drawnAppearance !== appearance}
     />
   );
@@ -63,14 +69,22 @@ export const StationMarker = memoiseByValue(function StationMarker({
   onSelect,
 }: StationMarkerProps): ReactNode {
   const { label, ...appearance } = useStationPin(station);
+  const showsName = use(ShowsNamesContext);
   return (
     <BitmapMarker
+      // A new key makes the map draw the resized view again.
+      key={String(showsName)}
+      anchor={showsName ? NAMED_PIN_ANCHOR : CENTRE_ANCHOR}
       label={label}
       coordinate={coordinate}
       zIndex={isSelected ? 2 : 1}
       onPress={() => onSelect?.(station)}
     >
-      <StationPin {...appearance} isSelected={isSelected} />
+      <StationPin
+        {...appearance}
+        isSelected={isSelected}
+        name={showsName ? station.name : undefined}
+      />
     </BitmapMarker>
   );
 });
@@ -103,7 +117,7 @@ export function ClusterMarker({
 }: ClusterMarkerProps): ReactNode {
   const { label, ...appearance } = useClusterPin(stationIds);
   return (
-    <BitmapMarker {...markerProps} label={label}>
+    <BitmapMarker {...markerProps} anchor={CENTRE_ANCHOR} label={label}>
       <ClusterPin {...appearance} />
     </BitmapMarker>
   );

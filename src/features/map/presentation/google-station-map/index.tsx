@@ -1,4 +1,11 @@
-import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+import {
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import MapView, {
@@ -17,12 +24,14 @@ import { getLinePaths } from '../../domain/line-paths';
 import {
   getLineStrokes,
   type MapCamera,
+  MAX_NAMED_LONGITUDE_SPAN,
   type StationMapProps,
 } from '../station-map';
 import {
   ClusterMarker,
   SelectedStationContext,
   SelectionMarker,
+  ShowsNamesContext,
   StationMarker,
   toLatLng,
 } from './_map-markers';
@@ -66,6 +75,7 @@ export function GoogleStationMap({
   const network = useNetwork();
   const mapRef = useRef<MapView>(null);
   const clusterIndexRef = useRef<ClusterIndex>(null);
+  const [showsNames, setShowsNames] = useState(false);
   const mapStyle = useMemo(() => getMapStyle(palette), [palette]);
   useEffect(() => mapRef.current?.animateToRegion(toRegion(camera)), [camera]);
   useHardwareBack(selectedStation && (() => onSelectStation(undefined)));
@@ -119,29 +129,34 @@ export function GoogleStationMap({
 
   return (
     <SelectedStationContext value={selectedStation}>
-      <ClusteredMapView
-        provider={PROVIDER_GOOGLE}
-        style={StyleSheet.absoluteFill}
-        mapRef={(map: unknown) => {
-          mapRef.current = map instanceof MapView ? map : null;
-        }}
-        superClusterRef={clusterIndexRef}
-        initialRegion={toRegion(camera)}
-        customMapStyle={mapStyle}
-        radius={CLUSTER_RADIUS}
-        edgePadding={CLUSTER_EDGE_PADDING}
-        renderCluster={renderCluster}
-        animationEnabled={false}
-        spiralEnabled={false}
-        rotateEnabled={false}
-        pitchEnabled={false}
-        toolbarEnabled={false}
-        showsMyLocationButton={false}
-        showsUserLocation={userPosition !== undefined}
-        onPress={handleMapPress}
-      >
-        {children}
-      </ClusteredMapView>
+      <ShowsNamesContext value={showsNames}>
+        <ClusteredMapView
+          provider={PROVIDER_GOOGLE}
+          style={StyleSheet.absoluteFill}
+          mapRef={(map: unknown) => {
+            mapRef.current = map instanceof MapView ? map : null;
+          }}
+          superClusterRef={clusterIndexRef}
+          initialRegion={toRegion(camera)}
+          customMapStyle={mapStyle}
+          radius={CLUSTER_RADIUS}
+          edgePadding={CLUSTER_EDGE_PADDING}
+          renderCluster={renderCluster}
+          animationEnabled={false}
+          spiralEnabled={false}
+          rotateEnabled={false}
+          pitchEnabled={false}
+          toolbarEnabled={false}
+          showsMyLocationButton={false}
+          showsUserLocation={userPosition !== undefined}
+          onPress={handleMapPress}
+          onRegionChangeComplete={({ longitudeDelta }: Region) =>
+            setShowsNames(longitudeDelta <= MAX_NAMED_LONGITUDE_SPAN)
+          }
+        >
+          {children}
+        </ClusteredMapView>
+      </ShowsNamesContext>
     </SelectedStationContext>
   );
 }

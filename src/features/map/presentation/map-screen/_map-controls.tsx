@@ -16,6 +16,7 @@ const text = strings.map;
 
 const LEGEND_ITEMS: readonly (PinAppearance & { readonly label: string })[] = [
   { colour: 'green', icon: 'success', label: text.legendItems.green },
+  { colour: 'green', icon: 'partial', label: text.legendItems.greenPartial },
   { colour: 'amber', icon: 'warning', label: text.legendItems.amber },
   { colour: 'red', icon: 'error', label: text.legendItems.red },
   { colour: 'grey', icon: 'stepFree', label: text.legendItems.stepFree },

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useIsScreenReaderEnabled } from '@/core/accessibility/screen-reader';
-import { EmptyState } from '@/core/components/empty-state';
 import { Column } from '@/core/components/layout';
 import { Screen } from '@/core/components/screen';
 import { SectionTitle } from '@/core/components/section';
@@ -27,6 +26,7 @@ import {
 import { filterStations, type MapFilter } from '../../domain/map-filters';
 import { CENTRAL_LONDON, useStationMap } from '../station-map';
 import { MapControls } from './_map-controls';
+import { MapEmpty } from './_map-empty';
 import { MapHeader } from './_map-header';
 import { MapSheet } from './_map-sheet';
 
@@ -93,16 +93,7 @@ export function MapScreen(): ReactNode {
           }
         />
         {stations.length === 0 && (
-          <EmptyState
-            icon="filter"
-            {...text.empty}
-            buttons={[
-              {
-                label: strings.common.clearFilters,
-                onPress: () => setFilters([]),
-              },
-            ]}
-          />
+          <MapEmpty filters={filters} onClear={() => setFilters([])} />
         )}
       </MapHeader>
       <Column fills style={styles.body}>
