@@ -72,6 +72,15 @@ function isStreetToPlatformLift(
   });
 }
 
+/** A stairlift's restriction already states its capacity. */
+function getLiftRestrictions(row: LiftRow): Lift['restrictions'] {
+  const restrictions = parseRestrictions(row.LiftNotes, row.location);
+  return row.LimitedCapacityLift &&
+    !restrictions.some(({ kind }) => kind === 'stairlift')
+    ? [...restrictions, { kind: 'limitedCapacity' }]
+    : restrictions;
+}
+
 export function compileLift(
   context: StationContext,
   graph: StationGraph,
@@ -96,12 +105,7 @@ export function compileLift(
     servesFrom,
     servesTo: getElement(landingNames, landingNames.length - 1),
     isStreetToPlatform: isStreetToPlatformLift(context, graph, id),
-    restrictions: [
-      ...parseRestrictions(row.LiftNotes, row.location),
-      ...(row.LimitedCapacityLift
-        ? [{ kind: 'limitedCapacity' } as const]
-        : []),
-    ],
+    restrictions: getLiftRestrictions(row),
     sharedLiftId: SHARED_LIFT_IDS.find((pair) => pair.includes(id))?.find(
       (otherId) => otherId !== id
     ),

@@ -40,6 +40,7 @@ it.each([
   ],
   ['Id,IsOpen,Gap\nA,TRUE,wide\n', 'Invalid Gap "wide" in Platforms.csv row 2'],
   ['Id,Gap\nA,1\n', 'Missing IsOpen in Platforms.csv row 2'],
+  ['Id;IsOpen;Gap\nA;TRUE;1\n', 'which has the fields ["Id;IsOpen;Gap"]'],
   ['Id,IsOpen,Gap\n', 'No rows in Platforms.csv'],
 ])('rejects %j', (text, expectedMessage) => {
   expect(() => readCsvText(text)).toThrow(expectedMessage);

@@ -31,10 +31,11 @@ function validateRecord<Output extends object>(
   if (result.success) return { ...result.output, location };
   const [issue] = result.issues;
   const field = v.getDotPath(issue) ?? 'content';
+  const pathItem = issue.path?.at(-1);
   throw new DatasetError(
     issue.input === undefined
-      ? `Missing ${field} in ${location}`
-      : `Invalid ${field} ${JSON.stringify(issue.path?.at(-1)?.value ?? issue.received)} in ${location}`
+      ? `Missing ${field} in ${location}, which has the fields ${JSON.stringify(Object.keys(pathItem?.input ?? {}))}`
+      : `Invalid ${field} ${JSON.stringify(pathItem?.value ?? issue.received)} in ${location}`
   );
 }
 
