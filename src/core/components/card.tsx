@@ -23,12 +23,15 @@ export function Divider(): ReactNode {
 
 /** A card of rows with a divider between each pair. */
 export function ListCard({
+  header,
   children,
 }: {
+  readonly header?: ReactNode;
   readonly children: ReactNode;
 }): ReactNode {
   return (
     <Card style={styles.listCard}>
+      {header}
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (

@@ -38,6 +38,7 @@ export function Chip({
       label={label}
       aria-checked={isSelected}
       onPress={onPress}
+      style={styles.target}
     >
       <Row
         style={[
@@ -75,6 +76,7 @@ export function ChipRow({
 }
 
 const styles = StyleSheet.create({
+  target: { maxWidth: '100%' },
   chip: {
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,

@@ -50,7 +50,17 @@ export function Row({
   );
 }
 
+/** A row that wraps like text, with no gap between its lines. */
+export function Flow({
+  children,
+}: {
+  readonly children: ReactNode;
+}): ReactNode {
+  return <View style={styles.flow}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
+  flow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   wrap: { flexWrap: 'wrap' },

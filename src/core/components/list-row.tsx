@@ -35,7 +35,7 @@ export function ListRow({
   const palette = usePalette();
   const content = (
     <Row gap="md" style={styles.row}>
-      {leading}
+      {leading && <View style={styles.leading}>{leading}</View>}
       <Column fills gap="xxs">
         <Row wraps spreads gap="xs">
           <AppText variant="bodyStrong">{title}</AppText>
@@ -68,4 +68,8 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACE.md } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACE.md },
+  // Centred beside the first two lines of text, however tall the row is.
+  leading: { alignSelf: 'stretch', maxHeight: 44, justifyContent: 'center' },
+});

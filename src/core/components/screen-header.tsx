@@ -4,10 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { strings } from '../i18n/strings';
 import { routes } from '../navigation/routes';
-import { SPACE } from '../theme/tokens';
+import { SPACE, type TextVariant } from '../theme/tokens';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+
+// A header does not scroll, so its title grows less than the content.
+const MAX_TITLE_SCALE = 1.5;
 
 function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -51,19 +54,37 @@ interface DetailHeaderProps extends HeaderProps {
   readonly actions?: ReactNode;
 }
 
-/** The header of the first screen of a tab. */
-export function TabHeader({ title, subtitle }: HeaderProps): ReactNode {
+function HeaderTitles({
+  title,
+  subtitle,
+  variant,
+}: HeaderProps & { readonly variant: TextVariant }): ReactNode {
   return (
-    <Row wraps spreads style={styles.bar}>
-      <Column style={styles.tabTitle}>
-        <AppText role="heading" variant="screenTitle">
+    <>
+      {!!title && (
+        <AppText
+          role="heading"
+          variant={variant}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
           {title}
         </AppText>
-        {!!subtitle && (
-          <AppText variant="caption" isSecondary>
-            {subtitle}
-          </AppText>
-        )}
+      )}
+      {!!subtitle && (
+        <AppText variant="caption" isSecondary>
+          {subtitle}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+/** The header of the first screen of a tab. */
+export function TabHeader(titles: HeaderProps): ReactNode {
+  return (
+    <Row wraps style={[styles.bar, styles.tabBar]}>
+      <Column style={styles.tabTitle}>
+        <HeaderTitles {...titles} variant="screenTitle" />
       </Column>
       <SearchButton />
     </Row>
@@ -83,16 +104,7 @@ export function DetailHeader({
       <BackButton />
       {leading}
       <Column fills style={styles.detailTitle}>
-        {!!title && (
-          <AppText role="heading" variant="cardTitle">
-            {title}
-          </AppText>
-        )}
-        {!!subtitle && (
-          <AppText variant="caption" isSecondary>
-            {subtitle}
-          </AppText>
-        )}
+        <HeaderTitles title={title} subtitle={subtitle} variant="cardTitle" />
       </Column>
       {!hidesSearch && <SearchButton />}
       {actions}
@@ -106,6 +118,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.sm,
     paddingBottom: SPACE.md,
   },
-  tabTitle: { flexShrink: 1 },
+  tabBar: { justifyContent: 'flex-end' },
+  tabTitle: { flexGrow: 1, flexShrink: 1 },
   detailTitle: { paddingLeft: SPACE.xs },
 });

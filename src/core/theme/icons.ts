@@ -36,7 +36,6 @@ import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import Phone from 'lucide-react-native/icons/phone';
@@ -60,7 +59,6 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import TriangleRight from 'lucide-react-native/icons/triangle-right';
 import Type from 'lucide-react-native/icons/type';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
@@ -102,7 +100,6 @@ export const ICONS = {
   list: List,
   locate: LocateFixed,
   map: MapIcon,
-  minus: Minus,
   more: Ellipsis,
   night: Moon,
   noAccess: Ban,
@@ -117,7 +114,6 @@ export const ICONS = {
   privacy: ShieldCheck,
   ramp: TriangleRight,
   refresh: RefreshCw,
-  returnJourney: Undo2,
   search: Search,
   seat: Armchair,
   settings: Settings,

@@ -136,7 +136,6 @@ export const journeys = {
     samePlatform: 'Stay on the same platform',
     towards: (name: string) => `Towards ${name}`,
     between: (from: string, to: string) => `${from} to ${to}`,
-    walkWithin: (name: string) => `Walk through ${name}`,
     platforms: (numbers: string) => `Platform ${numbers}`,
     platformUnknown: 'Platform unknown',
     stopCount: (count: number) => formatCount(count, 'stop'),

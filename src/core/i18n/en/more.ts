@@ -58,7 +58,6 @@ export const more = {
           'If a lift is out at a Tube, Elizabeth line or Overground station and there’s no reasonable alternative, TfL’s policy is to arrange a taxi for you.',
       },
     },
-    contact: 'Contact TfL',
     call: 'Call 0343 222 1234',
     callSubtitle: 'TfL can help you replan. Calling needs a phone signal.',
     anotherWay: 'Find another way',
@@ -86,7 +85,6 @@ export const more = {
       openGovernment:
         'Contains public sector information licensed under the Open Government Licence v3.0',
     },
-    versionTitle: 'This copy',
     version: (version: string) => `Version ${version}`,
     datasetDate: (date: string) => `Station data from ${date}`,
   },

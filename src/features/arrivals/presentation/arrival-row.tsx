@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
-import { Row } from '@/core/components/layout';
+import { Flow, Row } from '@/core/components/layout';
 import { joinCaption } from '@/core/i18n/formatting';
 import { strings } from '@/core/i18n/strings';
 import { memoiseByValue } from '@/core/state/memoise-by-value';
@@ -58,7 +58,7 @@ export const ArrivalRow = memoiseByValue(function ArrivalRow({
     >
       {isCompact && <LineBar lineId={line.id} shape="tick" />}
       <View style={styles.content}>
-        <Row spreads style={styles.train}>
+        <Flow>
           <BoardText>{formatDestination(arrival)}</BoardText>
           <BoardText
             colour={isCancelled ? palette.tones.error.foreground : undefined}
@@ -66,7 +66,7 @@ export const ArrivalRow = memoiseByValue(function ArrivalRow({
           >
             {formatArrivalTime(time)}
           </BoardText>
-        </Row>
+        </Flow>
         {!!caption && (
           <Row>
             {!isCompact && <LineBar lineId={line.id} shape="dash" />}
@@ -82,6 +82,5 @@ export const ArrivalRow = memoiseByValue(function ArrivalRow({
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  train: { alignItems: 'flex-start' },
-  time: { flexShrink: 0 },
+  time: { marginLeft: 'auto' },
 });

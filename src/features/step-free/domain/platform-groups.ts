@@ -13,6 +13,17 @@ import type { StationConditions } from './station-conditions';
 /** Platforms with the same lines, direction and access. The first stands for all. */
 export type PlatformGroup = readonly [Platform, ...Platform[]];
 
+/** Splits `groups` by the set of lines that their platforms serve, keeping their order. */
+export function splitGroupsByLines(
+  groups: readonly PlatformGroup[]
+): [PlatformGroup, ...PlatformGroup[]][] {
+  return [
+    ...groupBy(groups, ([platform]) =>
+      getPlatformLineIds(platform).join()
+    ).values(),
+  ];
+}
+
 /** Returns the groups in line order, then direction order. */
 export function groupPlatforms(
   station: Station,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { Card } from '@/core/components/card';
 import { Icon, type IconName } from '@/core/components/icon';
-import { Row } from '@/core/components/layout';
+import { Flow, Row } from '@/core/components/layout';
 import {
   TIMELINE_MARKER_SIZE,
   TimelineItem,
@@ -56,9 +56,10 @@ export function GuideStepList({
           step.detail,
           showsMinutes &&
             step.minutes !== undefined &&
-            strings.common.aboutMinutes(step.minutes),
-          step.liftId
+            strings.common.aboutMinutes(step.minutes)
         );
+        // Separate texts, so that a line never breaks at a hyphen of the lift id.
+        const captions = [detail, step.liftId].filter(Boolean);
         return (
           <TimelineItem
             key={step.order}
@@ -66,7 +67,7 @@ export function GuideStepList({
             aria-label={joinLabel(
               strings.guides.stepLabel(step.order),
               step.text,
-              detail,
+              joinCaption(...captions),
               indicator?.label
             )}
             isLast={step.order === steps.length}
@@ -76,7 +77,7 @@ export function GuideStepList({
               </View>
             }
           >
-            <Row spreads style={!detail && styles.singleLine}>
+            <Row spreads style={captions.length === 0 && styles.singleLine}>
               <AppText variant="bodyStrong">
                 {step.order}. {step.text}
               </AppText>
@@ -87,11 +88,13 @@ export function GuideStepList({
                 />
               )}
             </Row>
-            {!!detail && (
-              <AppText variant="caption" isSecondary>
-                {detail}
-              </AppText>
-            )}
+            <Flow>
+              {captions.map((caption) => (
+                <AppText key={caption} variant="caption" isSecondary>
+                  {caption}
+                </AppText>
+              ))}
+            </Flow>
           </TimelineItem>
         );
       })}

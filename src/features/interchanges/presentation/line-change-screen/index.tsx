@@ -6,17 +6,17 @@ import { Screen, ScrollContent } from '@/core/components/screen';
 import { DetailHeader } from '@/core/components/screen-header';
 import { NotFoundScreen } from '@/core/errors/not-found-screen';
 import { strings } from '@/core/i18n/strings';
-import {
-  getLinePlatforms,
-  servesLine,
-} from '@/features/network/domain/platforms';
-import type { Platform, Station } from '@/features/network/domain/station';
+import { servesLine } from '@/features/network/domain/platforms';
+import type { Platform } from '@/features/network/domain/station';
 import { useNetwork } from '@/features/network/presentation/network-context';
 import {
   type StationProps,
   withStation,
 } from '@/features/network/presentation/with-station';
-import { groupPlatforms } from '@/features/step-free/domain/platform-groups';
+import {
+  groupPlatforms,
+  type PlatformGroup,
+} from '@/features/step-free/domain/platform-groups';
 import { AccessFeedBanner } from '@/features/step-free/presentation/access-feed-banner';
 import { PlatformChips } from '@/features/step-free/presentation/platform-chips';
 import {
@@ -32,10 +32,12 @@ interface ChangeEnd {
 }
 
 function findInitialEnd(
-  station: Station,
+  groups: readonly PlatformGroup[],
   lineId: string
 ): ChangeEnd | undefined {
-  const [platform] = getLinePlatforms(station, lineId);
+  const platform = groups
+    .flat()
+    .find((candidate) => servesLine(candidate, lineId));
   return platform && { lineId, platform };
 }
 
@@ -52,8 +54,8 @@ export const LineChangeScreen = withStation(function LineChangeScreen({
     station,
     useStationAccess(station.id).conditions
   );
-  const [from, setFrom] = useState(findInitialEnd(station, params.fromLineId));
-  const [to, setTo] = useState(findInitialEnd(station, params.toLineId));
+  const [from, setFrom] = useState(findInitialEnd(groups, params.fromLineId));
+  const [to, setTo] = useState(findInitialEnd(groups, params.toLineId));
   if (!from || !to) return <NotFoundScreen />;
 
   const reverseChange = (): void => {

@@ -67,7 +67,7 @@ export const LiftGuidesScreen = withStation(function LiftGuidesScreen({
                 <PlatformChips
                   title={text.changeFrom}
                   groups={groups}
-                  showsLines
+                  choosesLine
                   selectedPlatform={fromPlatform}
                   onSelect={setFromPlatform}
                 />

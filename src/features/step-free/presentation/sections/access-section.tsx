@@ -12,7 +12,10 @@ import type { StationProps } from '@/features/network/presentation/with-station'
 import { findHardestService, getBoarding } from '../../domain/boarding';
 import { getRouteId } from '../../domain/guides/route-id';
 import { getRouteRestrictions } from '../../domain/guides/route-restrictions';
-import { groupPlatforms } from '../../domain/platform-groups';
+import {
+  groupPlatforms,
+  type PlatformGroup,
+} from '../../domain/platform-groups';
 import { getEntryEnds } from '../../domain/route-access';
 import {
   countReachablePlatforms,
@@ -22,7 +25,7 @@ import {
 import { formatRating } from '../access-summary';
 import { formatBoarding } from '../boarding-text';
 import { ACCESS_INDICATORS, getPlatformIndicator } from '../indicators';
-import { PlatformRow } from '../platform-row';
+import { PlatformList, type PlatformRowContent } from '../platform-list';
 import { useStationAccess } from '../use-access';
 
 const text = strings.access;
@@ -36,6 +39,24 @@ export function AccessSection({ station }: StationProps): ReactNode {
   const { conditions } = useStationAccess(station.id);
   const streetAccess = getStreetAccess(station, conditions);
   const { icon, tone } = ACCESS_INDICATORS[streetAccess];
+
+  function getRowContent(group: PlatformGroup): PlatformRowContent {
+    const [platform] = group;
+    const badge = getPlatformIndicator(station, conditions, platform);
+    const ends = getEntryEnds(platform);
+    const path = station.usualPaths[ends.from]?.[ends.to];
+    if (!path) return { badge, restrictions: platform.restrictions };
+    const service = findHardestService(group, conditions);
+    return {
+      badge,
+      detail:
+        service && formatBoarding(service, getBoarding(service, conditions)),
+      restrictions: getRouteRestrictions(station, ends, path),
+      onPress: () =>
+        router.push(routes.toLiftGuide(station.id, getRouteId(station, ends))),
+    };
+  }
+
   return (
     <Section title={text.sectionTitle}>
       <ListCard>
@@ -50,41 +71,11 @@ export function AccessSection({ station }: StationProps): ReactNode {
           }
           leading={<IconCircle icon={icon} tone={tone} />}
         />
-        {groupPlatforms(station, conditions).map((group) => {
-          const [platform] = group;
-          const ends = getEntryEnds(platform);
-          const path = station.usualPaths[ends.from]?.[ends.to];
-          const service = findHardestService(group, conditions);
-          return (
-            <PlatformRow
-              key={platform.id}
-              group={group}
-              badge={getPlatformIndicator(station, conditions, platform)}
-              detail={
-                path && service
-                  ? formatBoarding(service, getBoarding(service, conditions))
-                  : undefined
-              }
-              restrictions={
-                path
-                  ? getRouteRestrictions(station, ends, path)
-                  : platform.restrictions
-              }
-              onPress={
-                path
-                  ? () =>
-                      router.push(
-                        routes.toLiftGuide(
-                          station.id,
-                          getRouteId(station, ends)
-                        )
-                      )
-                  : undefined
-              }
-            />
-          );
-        })}
       </ListCard>
+      <PlatformList
+        groups={groupPlatforms(station, conditions)}
+        getRowContent={getRowContent}
+      />
     </Section>
   );
 }
