@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 
 import type { Page } from 'playwright-core';
 
-import { TYPOGRAPHY } from '@/core/theme/tokens';
+import { MAX_HEADER_TITLE_SCALE, TYPOGRAPHY } from '@/core/theme/tokens';
 
 import { PHONE_SIZE, type Preview, startPreview } from '../preview/preview';
 import { openShot } from './open-shot';
@@ -30,14 +30,25 @@ const VARIANTS = [
   { name: 'large-text', colorScheme: 'light', size: PHONE_SIZE, textScale: 2 },
 ] as const;
 
-/** Imitates the system text size. Tab labels and pins are left out, because they fit themselves on a phone. */
-async function scaleText(page: Page, scale: number): Promise<void> {
-  const rules = Object.entries(TYPOGRAPHY)
+/** Tab labels and pins are left out, because they fit themselves on a phone. */
+function getScaleRules(selector: string, scale: number): string[] {
+  return Object.entries(TYPOGRAPHY)
     .filter(([variant]) => variant !== 'tab' && variant !== 'pin')
     .map(
       ([, { fontSize, lineHeight }]) =>
-        `[style*="font-size: ${fontSize}px"] { font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important; }`
+        `${selector}[style*="font-size: ${fontSize}px"] { font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important; }`
     );
+}
+
+/** Imitates the system text size. */
+async function scaleText(page: Page, scale: number): Promise<void> {
+  const rules = [
+    ...getScaleRules('', scale),
+    ...getScaleRules(
+      '[data-testid="header-title"]',
+      Math.min(scale, MAX_HEADER_TITLE_SCALE)
+    ),
+  ];
   await page.addInitScript((css) => {
     const sheet = new CSSStyleSheet();
     sheet.replaceSync(css);

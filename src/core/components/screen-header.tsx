@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import { strings } from '../i18n/strings';
 import { routes } from '../navigation/routes';
-import { SPACE, type TextVariant } from '../theme/tokens';
+import {
+  MAX_HEADER_TITLE_SCALE,
+  SPACE,
+  type TextVariant,
+} from '../theme/tokens';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
-
-// A header does not scroll, so its title grows less than the content.
-const MAX_TITLE_SCALE = 1.5;
 
 function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -65,7 +66,8 @@ function HeaderTitles({
         <AppText
           role="heading"
           variant={variant}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          testID="header-title"
+          maxFontSizeMultiplier={MAX_HEADER_TITLE_SCALE}
         >
           {title}
         </AppText>

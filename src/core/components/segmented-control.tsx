@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 92,
+    minWidth: 80,
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.button,
     borderWidth: 3,

@@ -104,9 +104,10 @@ export const journeys = {
   returnUnconfirmed: 'The return journey may not be step-free',
   lineDisrupted: (name: string) => `Disruption on the ${name}`,
   issues: {
-    liftOut: (name: string) => `It needs a lift that is out at ${name}`,
+    liftOut: (name: string, journeyCount = 1) =>
+      `${journeyCount === 1 ? 'It needs' : `${journeyCount} need`} a lift that is out at ${name}`,
     denied: (name: string) => `TfL reports no step-free access at ${name}`,
-    closed: (name: string) => `A platform it uses at ${name} is closed`,
+    closed: (name: string) => `A platform needed at ${name} is closed`,
     notStepFree: (name: string) =>
       `The platform or change at ${name} isn’t step-free`,
     boarding: (name: string) =>

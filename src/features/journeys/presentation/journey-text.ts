@@ -1,3 +1,5 @@
+import { shallowEqual } from 'fast-equals';
+
 import { deduplicate } from '@/core/collections/collections';
 import type { Indicator } from '@/core/components/badge';
 import { strings } from '@/core/i18n/strings';
@@ -9,7 +11,12 @@ import type {
 import type { Network } from '@/features/network/domain/network';
 import { formatLines } from '@/features/network/presentation/network-text';
 
-import { getTransfers, isBlocking, type Journey } from '../domain/journey';
+import {
+  getTransfers,
+  isBlocking,
+  type Journey,
+  type JourneyIssue,
+} from '../domain/journey';
 
 const text = strings.journeys;
 
@@ -42,6 +49,15 @@ export function formatService(
     : serviceName || text.modes.otherOperator;
 }
 
+function countJourneysWithIssue(
+  journeys: readonly Journey[],
+  issue: JourneyIssue
+): number {
+  return journeys.filter(({ issues }) =>
+    issues.some((other) => shallowEqual(other, issue))
+  ).length;
+}
+
 /** Returns the issues that decide the verdict, each once. */
 export function formatIssues(journeys: readonly Journey[]): string[] {
   const issues = journeys.flatMap(({ verdict, issues: allIssues }) =>
@@ -50,7 +66,12 @@ export function formatIssues(journeys: readonly Journey[]): string[] {
     )
   );
   return deduplicate(
-    issues.map(({ reason, stationName }) => text.issues[reason](stationName))
+    issues.map((issue) =>
+      text.issues[issue.reason](
+        issue.stationName,
+        countJourneysWithIssue(journeys, issue)
+      )
+    )
   );
 }
 

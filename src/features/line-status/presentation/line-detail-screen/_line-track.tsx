@@ -5,8 +5,10 @@ import Svg, {
   Line as SvgLine,
   type LineProps,
   Rect,
+  type RectProps,
 } from 'react-native-svg';
 
+import { isDefined } from '@/core/collections/collections';
 import { usePalette } from '@/core/theme/use-palette';
 import { getSeverity } from '@/features/live-data/domain/severity';
 import type { Line } from '@/features/network/domain/line';
@@ -47,11 +49,19 @@ function Rail({ line, ...geometry }: RailProps): ReactNode {
   );
 }
 
+function Shade({
+  status,
+  ...geometry
+}: RectProps & {
+  readonly status: NonNullable<StripSegment['status']>;
+}): ReactNode {
+  const { background } = usePalette().tones[getStatusIndicator(status).tone];
+  return <Rect {...geometry} fill={background} />;
+}
+
 interface HalfSegmentProps {
   readonly line: Line;
   readonly segment: StripSegment;
-  /** If false, only the area around the track is shaded. */
-  readonly shadesRow: boolean;
   readonly y1: string;
   readonly y2: string;
 }
@@ -60,20 +70,18 @@ interface HalfSegmentProps {
 function HalfSegment({
   line,
   segment: { status },
-  shadesRow,
   y1,
   y2,
 }: HalfSegmentProps): ReactNode {
-  const palette = usePalette();
   return (
     <>
       {status && (
-        <Rect
-          x={shadesRow ? 0 : TRACK_X - SHADE_WIDTH / 2}
+        <Shade
+          status={status}
+          x={TRACK_X - SHADE_WIDTH / 2}
           y={y1}
-          width={shadesRow ? '100%' : SHADE_WIDTH}
+          width={SHADE_WIDTH}
           height="50%"
-          fill={palette.tones[getStatusIndicator(status).tone].background}
         />
       )}
       <Rail
@@ -103,30 +111,21 @@ export function LineTrack({
 }: LineTrackProps): ReactNode {
   const palette = usePalette();
   const { segmentAbove, segmentBelow, loopPart, junctionStationIds } = stop;
-  const isInsideSection = [segmentAbove, segmentBelow].every(
-    (segment) => !segment || segment.status
-  );
+  const statuses = [segmentAbove, segmentBelow]
+    .filter(isDefined)
+    .map(({ status }) => status);
+  // A station at the edge of a section is still served from its other side.
+  const rowStatus = statuses.every(isDefined) ? statuses[0] : undefined;
   const isLoopEnd = loopPart === 'start' || loopPart === 'end';
   return (
     <View style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
+        {rowStatus && <Shade status={rowStatus} width="100%" height="100%" />}
         {segmentAbove && (
-          <HalfSegment
-            line={line}
-            segment={segmentAbove}
-            shadesRow={isInsideSection}
-            y1="0%"
-            y2="50%"
-          />
+          <HalfSegment line={line} segment={segmentAbove} y1="0%" y2="50%" />
         )}
         {segmentBelow && (
-          <HalfSegment
-            line={line}
-            segment={segmentBelow}
-            shadesRow={isInsideSection}
-            y1="50%"
-            y2="100%"
-          />
+          <HalfSegment line={line} segment={segmentBelow} y1="50%" y2="100%" />
         )}
         {loopPart && (
           <Rail
