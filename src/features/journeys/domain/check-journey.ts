@@ -6,8 +6,8 @@ import {
 } from '@/core/collections/collections';
 import type {
   Itinerary,
-  ItineraryLeg,
   JourneyRequest,
+  PlannedLeg,
 } from '@/features/live-data/domain/itinerary';
 import {
   affectsSegment,
@@ -40,7 +40,7 @@ import { getStatusesAt } from './line-disruptions';
 export type CheckOptions = Pick<JourneyRequest, 'timeMs' | 'accessLevel'>;
 
 interface RideLeg {
-  readonly leg: ItineraryLeg;
+  readonly leg: PlannedLeg;
   readonly ride: Ride;
   readonly previousRide?: Ride;
   readonly nextRide?: Ride;
@@ -163,7 +163,7 @@ function checkRideLeg(
 
 function checkLegs(
   context: JourneyContext,
-  legs: readonly ItineraryLeg[],
+  legs: readonly PlannedLeg[],
   options: CheckOptions
 ): JourneyLeg[] {
   const rides = legs.map((leg) => resolveRide(context.network, leg));
@@ -193,7 +193,7 @@ function checkLegs(
   });
 }
 
-function reverseLeg(leg: ItineraryLeg): ItineraryLeg {
+function reverseLeg(leg: PlannedLeg): PlannedLeg {
   return {
     ...leg,
     fromId: leg.toId,

@@ -1,6 +1,6 @@
 import type {
   Itinerary,
-  ItineraryLeg,
+  PlannedLeg,
 } from '@/features/live-data/domain/itinerary';
 import type { LineStatus } from '@/features/live-data/domain/line-status';
 import type { Network } from '@/features/network/domain/network';
@@ -69,7 +69,7 @@ export interface TrainCall {
   };
 }
 
-export interface JourneyLeg extends ItineraryLeg {
+export interface JourneyLeg extends PlannedLeg {
   readonly liftIds: readonly string[];
   /** The planner's disruptions, with those of the line's live status. */
   readonly currentDisruptions: readonly string[];

@@ -1,5 +1,5 @@
 import { deduplicate, getElement } from '@/core/collections/collections';
-import type { ItineraryLeg } from '@/features/live-data/domain/itinerary';
+import type { PlannedLeg } from '@/features/live-data/domain/itinerary';
 import type { Hop, Line } from '@/features/network/domain/line';
 import { getRouteHops } from '@/features/network/domain/line-routes';
 import type { Network } from '@/features/network/domain/network';
@@ -69,7 +69,7 @@ function findEndHops(
 /** Returns `undefined` for a leg that is not between two stations on one of the network's lines. */
 export function resolveRide(
   network: Network,
-  leg: ItineraryLeg
+  leg: PlannedLeg
 ): Ride | undefined {
   if (!leg.lineId || !leg.fromId || !leg.toId) return undefined;
   const line = network.getLine(leg.lineId);

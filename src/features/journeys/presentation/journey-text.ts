@@ -6,7 +6,7 @@ import { strings } from '@/core/i18n/strings';
 import { formatLondonTime } from '@/core/time/london-time';
 import type {
   Itinerary,
-  ItineraryLeg,
+  PlannedLeg,
 } from '@/features/live-data/domain/itinerary';
 import type { Network } from '@/features/network/domain/network';
 import { formatLines } from '@/features/network/presentation/network-text';
@@ -31,7 +31,10 @@ export function formatTimes({ times }: Itinerary): string {
   return times ? formatTimeRange(times) : text.estimate;
 }
 
-export function formatDuration({ times, durationMinutes }: Itinerary): string {
+export function formatJourneyDuration({
+  times,
+  durationMinutes,
+}: Itinerary): string {
   return times
     ? strings.common.minutes(durationMinutes)
     : text.estimatedMinutes(durationMinutes);
@@ -40,7 +43,7 @@ export function formatDuration({ times, durationMinutes }: Itinerary): string {
 /** Returns "Victoria line", "Bus 188" or "Walk". */
 export function formatService(
   network: Network,
-  { lineId, mode, serviceName = '' }: ItineraryLeg
+  { lineId, mode, serviceName = '' }: PlannedLeg
 ): string {
   if (lineId) return formatLines(network, [lineId]);
   if (mode === 'bus') return `${text.modes.bus} ${serviceName}`.trim();

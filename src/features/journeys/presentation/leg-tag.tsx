@@ -3,24 +3,24 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/core/components/badge';
 import type { IconName } from '@/core/components/icon';
 import type {
-  ItineraryLeg,
   LegMode,
+  PlannedLeg,
 } from '@/features/live-data/domain/itinerary';
 import { LineTag } from '@/features/network/presentation/line-marks';
-import { MODE_ICONS } from '@/features/network/presentation/mode-icons';
+import { ICONS_BY_MODE } from '@/features/network/presentation/mode-icons';
 import { useNetwork } from '@/features/network/presentation/network-context';
 
 import { formatService } from './journey-text';
 
 export const LEG_ICONS: Readonly<Record<LegMode, IconName>> = {
-  ...MODE_ICONS,
+  ...ICONS_BY_MODE,
   walking: 'walk',
   bus: 'bus',
   replacementBus: 'bus',
   otherOperator: 'train',
 };
 
-export function LegTag({ leg }: { readonly leg: ItineraryLeg }): ReactNode {
+export function LegTag({ leg }: { readonly leg: PlannedLeg }): ReactNode {
   const network = useNetwork();
   return leg.lineId ? (
     <LineTag lineId={leg.lineId} />

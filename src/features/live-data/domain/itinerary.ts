@@ -14,7 +14,7 @@ export interface JourneyRequest {
 export type LegMode =
   Mode | 'walking' | 'bus' | 'replacementBus' | 'otherOperator';
 
-export interface ItineraryLeg {
+export interface PlannedLeg {
   readonly mode: LegMode;
   /** Set only for the network's own lines. */
   readonly lineId?: string;
@@ -43,7 +43,7 @@ export interface ItineraryLeg {
 /** A journey as a planner gives it, before its access has been checked. */
 export interface Itinerary {
   readonly id: string;
-  readonly legs: readonly ItineraryLeg[];
+  readonly legs: readonly PlannedLeg[];
   readonly durationMinutes: number;
   /** Absent for an estimate that has no timetable. */
   readonly times?: { readonly departureMs: number; readonly arrivalMs: number };

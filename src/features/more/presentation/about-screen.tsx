@@ -22,7 +22,7 @@ const text = strings.more.about;
 const TFL_LICENCE_URL =
   'https://tfl.gov.uk/corporate/terms-and-conditions/transport-data-service';
 
-const ATTRIBUTIONS = [
+const ATTRIBUTION_LINKS = [
   { title: text.attributions.tfl, url: TFL_LICENCE_URL },
   { title: text.attributions.ordnanceSurvey, url: TFL_LICENCE_URL },
   { title: text.attributions.geomni, url: TFL_LICENCE_URL },
@@ -68,7 +68,7 @@ export function AboutScreen(): ReactNode {
         </ListCard>
         <Section title={text.dataTitle}>
           <ListCard>
-            {ATTRIBUTIONS.map(({ title, url }) => (
+            {ATTRIBUTION_LINKS.map(({ title, url }) => (
               <ListRow
                 key={title}
                 role="link"

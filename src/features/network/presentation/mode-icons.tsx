@@ -6,7 +6,7 @@ import { usePalette } from '@/core/theme/use-palette';
 
 import type { Mode } from '../domain/line';
 
-export const MODE_ICONS: Readonly<Record<Mode, IconName>> = {
+export const ICONS_BY_MODE: Readonly<Record<Mode, IconName>> = {
   tube: 'tube',
   elizabeth: 'train',
   dlr: 'tram',
@@ -24,7 +24,7 @@ export function ModeIcons({
       {modes.map((mode) => (
         <Icon
           key={mode}
-          name={MODE_ICONS[mode]}
+          name={ICONS_BY_MODE[mode]}
           size="sm"
           colour={palette.secondaryText}
         />

@@ -1,7 +1,7 @@
 import { getElement, sumBy } from '@/core/collections/collections';
 import type {
   Itinerary,
-  ItineraryLeg,
+  PlannedLeg,
 } from '@/features/live-data/domain/itinerary';
 import type { Network } from '@/features/network/domain/network';
 
@@ -11,10 +11,7 @@ function getLegEnds(
   network: Network,
   fromId: string,
   toId: string
-): Pick<
-  ItineraryLeg,
-  'fromId' | 'toId' | 'fromName' | 'toName' | 'disruptions'
-> {
+): Pick<PlannedLeg, 'fromId' | 'toId' | 'fromName' | 'toName' | 'disruptions'> {
   return {
     fromId,
     toId,
@@ -27,7 +24,7 @@ function getLegEnds(
 function createRideLeg(
   network: Network,
   steps: readonly RideStep[]
-): ItineraryLeg {
+): PlannedLeg {
   const { line, terminusId, hop: firstHop } = getElement(steps, 0);
   const lastHop = getElement(steps, steps.length - 1).hop;
   const getStopId = (platformIds: readonly string[]): string | undefined =>
@@ -67,7 +64,7 @@ export function createItinerary(
   network: Network,
   route: readonly RoutingEdge[]
 ): Itinerary {
-  const legs = route.flatMap(({ step, minutes }, index): ItineraryLeg[] => {
+  const legs = route.flatMap(({ step, minutes }, index): PlannedLeg[] => {
     if (step?.kind === 'walk')
       return [
         {

@@ -14,7 +14,7 @@ import { useAccessPolling } from '@/features/step-free/presentation/use-access';
 
 import { checkJourney } from '../../domain/check-journey';
 import { JourneyNotes } from '../journey-notes';
-import { formatDuration, formatTimes } from '../journey-text';
+import { formatJourneyDuration, formatTimes } from '../journey-text';
 import { type OpenJourney, usePlanState } from '../plan-store';
 import { useJourneyContext } from '../use-journey-context';
 import { JourneyLegItem } from './_journey-leg-item';
@@ -36,7 +36,10 @@ function JourneyDetail({ itinerary, request }: OpenJourney): ReactNode {
           getStation(request.fromStationId).name,
           getStation(request.toStationId).name
         )}
-        subtitle={joinCaption(formatTimes(journey), formatDuration(journey))}
+        subtitle={joinCaption(
+          formatTimes(journey),
+          formatJourneyDuration(journey)
+        )}
         hidesSearch
       />
       <ScrollContent refreshControl={usePullToRefresh(useAccessPolling())}>

@@ -21,8 +21,8 @@ import { BoardText } from '@/features/settings/presentation/board-text';
 
 import type { Journey } from '../../domain/journey';
 import {
-  formatDuration,
   formatIssues,
+  formatJourneyDuration,
   formatService,
   formatTimes,
   getClosureWarnings,
@@ -79,7 +79,7 @@ export const PlanJourneyCard = memoiseByValue(function PlanJourneyCard({
         <Row wraps spreads>
           <AppText variant="cardTitle">{title ?? formatTimes(journey)}</AppText>
           <Board style={styles.duration}>
-            <BoardText>{formatDuration(journey)}</BoardText>
+            <BoardText>{formatJourneyDuration(journey)}</BoardText>
           </Board>
         </Row>
         <Row wraps gap="xs">

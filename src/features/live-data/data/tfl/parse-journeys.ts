@@ -6,7 +6,7 @@ import type { RequestResult } from '@/core/errors/request-error';
 import { parseLondonTime } from '@/core/time/london-time';
 import type { Network } from '@/features/network/domain/network';
 
-import type { Itinerary, ItineraryLeg, LegMode } from '../../domain/itinerary';
+import type { Itinerary, LegMode, PlannedLeg } from '../../domain/itinerary';
 import { parseRows } from './parse-rows';
 import { getStopName } from './stop-name';
 
@@ -78,7 +78,7 @@ function convertLeg(
   network: Network,
   leg: v.InferOutput<typeof legSchema>,
   startMs: number
-): ItineraryLeg {
+): PlannedLeg {
   const [option] = leg.routeOptions;
   const mode = LEG_MODES.get(leg.mode.id) ?? 'otherOperator';
   const line = network.findLine(option?.lineIdentifier?.id ?? '');

@@ -17,7 +17,7 @@ import { parseLiftStates } from './parse-lift-states';
 import { parseLineStatuses } from './parse-line-statuses';
 import { parseStationNotices } from './parse-station-notices';
 
-const BASE_URL = 'https://api.tfl.gov.uk';
+const TFL_API_URL = 'https://api.tfl.gov.uk';
 const RAIL_MODES = 'tube,elizabeth-line,dlr,overground';
 const ACCESSIBILITY_PREFERENCES = {
   platform: 'StepFreeToPlatform',
@@ -64,7 +64,7 @@ export function createTflLiveDataSource(
     path: string,
     signal: AbortSignal
   ): Promise<RequestResult<unknown>> =>
-    fetchJson(fetch, BASE_URL + path, signal);
+    fetchJson(fetch, TFL_API_URL + path, signal);
 
   return {
     async getArrivals({ stationId, stopId, lineId }, signal) {

@@ -14,7 +14,7 @@ import { strings } from '@/core/i18n/strings';
 import { routes } from '@/core/navigation/routes';
 import { SPACE } from '@/core/theme/tokens';
 import { usePalette } from '@/core/theme/use-palette';
-import { MODE_ICONS } from '@/features/network/presentation/mode-icons';
+import { ICONS_BY_MODE } from '@/features/network/presentation/mode-icons';
 
 import { MAP_FILTERS, type MapFilter } from '../../domain/map-filters';
 
@@ -23,7 +23,7 @@ const FILTER_ICONS = {
   liftsOut: 'lift',
   stepFree: 'stepFree',
   toilets: 'toilet',
-  ...MODE_ICONS,
+  ...ICONS_BY_MODE,
 } as const;
 
 interface MapHeaderProps {
