@@ -5,29 +5,11 @@ import { gzipSync } from 'node:zlib';
 import { unzipSync } from 'fflate';
 
 import { LINE_DEFINITIONS } from './curated/lines';
-import { DatasetError } from './dataset-error';
+import { downloadFile } from './download-file';
+import { downloadStopStructures } from './download-stop-structures';
 import { getRouteSequencePath } from './sources/route-sequences';
 import { getStopPointsPath, STOP_POINT_MODES } from './sources/stop-points';
-
-const DOWNLOAD_TIMEOUT_MS = 180_000;
-
-async function downloadFile<Content>(
-  url: string,
-  parseBody: (body: Buffer) => Content
-): Promise<Content> {
-  try {
-    const response = await fetch(url, {
-      headers: { 'User-Agent': 'Liftline' },
-      signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
-    });
-    if (!response.ok) throw new Error(`HTTP ${response.status}`);
-    return parseBody(Buffer.from(await response.arrayBuffer()));
-  } catch (cause) {
-    throw new DatasetError(`Cannot download ${url}: ${String(cause)}`, {
-      cause,
-    });
-  }
-}
+import { getStopStructurePath } from './sources/stop-structure';
 
 function minifyJson(body: Buffer): string {
   return JSON.stringify(JSON.parse(body.toString()));
@@ -37,11 +19,13 @@ function minifyJson(body: Buffer): string {
  * Downloads TfL's station data, route sequences and stop points. It writes no
  * file unless every download succeeds.
  *
+ * @param appKey - A TfL subscription key. With it, stop structures are downloaded too.
  * @returns The paths written.
  */
 export async function downloadSources(
   baseUrl: string,
-  outputDirectory: string
+  outputDirectory: string,
+  appKey?: string
 ): Promise<string[]> {
   const files = new Map<string, string | Uint8Array>();
 
@@ -69,6 +53,10 @@ export async function downloadSources(
         await downloadFile(`${baseUrl}/StopPoint/Mode/${mode}`, minifyJson)
       )
     );
+  }
+  if (appKey) {
+    for (const [stopId, json] of await downloadStopStructures(baseUrl, appKey))
+      files.set(getStopStructurePath(outputDirectory, stopId), gzipSync(json));
   }
 
   for (const [filePath, content] of files) {

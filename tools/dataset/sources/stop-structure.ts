@@ -106,6 +106,17 @@ function createArea({
   };
 }
 
+export function getStopStructurePath(
+  sourceDirectory: string,
+  stopId: string
+): string {
+  return join(
+    sourceDirectory,
+    'stop-structure',
+    `${encodeURIComponent(stopId)}.json.gz`
+  );
+}
+
 /** Merges the responses for `stopIds`, which overlap where stations are close together. */
 export function readStopStructure(
   sourceDirectory: string,
@@ -114,7 +125,7 @@ export function readStopStructure(
   const stops = stopIds.map(
     (stopId) =>
       readJsonFile(
-        join(sourceDirectory, 'stop-structure', `${stopId}.json.gz`),
+        getStopStructurePath(sourceDirectory, stopId),
         stopStructureSchema
       ).stop
   );
