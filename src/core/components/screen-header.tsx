@@ -48,14 +48,13 @@ interface HeaderProps {
 }
 
 interface DetailHeaderProps extends HeaderProps {
-  readonly leading?: ReactNode;
   /** For a screen that is not a list and needs the width for its title. */
   readonly hidesSearch?: boolean;
   /** Buttons after the search button. */
   readonly actions?: ReactNode;
 }
 
-function HeaderTitles({
+export function HeaderTitles({
   title,
   subtitle,
   variant,
@@ -97,14 +96,12 @@ export function TabHeader(titles: HeaderProps): ReactNode {
 export function DetailHeader({
   title,
   subtitle,
-  leading,
   actions,
   hidesSearch,
 }: DetailHeaderProps): ReactNode {
   return (
     <HeaderBar>
       <BackButton />
-      {leading}
       <Column fills style={styles.detailTitle}>
         <HeaderTitles title={title} subtitle={subtitle} variant="cardTitle" />
       </Column>

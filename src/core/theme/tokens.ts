@@ -23,7 +23,7 @@ export const ICON_SIZE = { sm: 16, md: 20, lg: 24, xl: 32 } as const;
 
 export const MIN_TOUCH_TARGET = 48;
 
-/** A header does not scroll, so its title grows less than other text. */
+/** A title is already large, and above this scale a long word no longer fits on a line. */
 export const MAX_HEADER_TITLE_SCALE = 1.5;
 
 export const FONT = {

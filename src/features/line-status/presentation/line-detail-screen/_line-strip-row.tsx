@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Icon } from '@/core/components/icon';
-import { Column } from '@/core/components/layout';
+import { Column, Row } from '@/core/components/layout';
 import { Touchable } from '@/core/components/touchable';
 import { joinLabel } from '@/core/i18n/formatting';
 import { strings } from '@/core/i18n/strings';
@@ -77,9 +77,16 @@ export const LineStripRow = memoiseByValue(function LineStripRow({
         isInterchange={otherLineIds.length > 0}
       />
       <Column fills style={styles.names}>
-        <AppText variant={otherLineIds.length > 0 ? 'bodyStrong' : 'body'}>
-          {station.name}
-        </AppText>
+        <Row wraps spreads gap="xs">
+          <AppText variant={otherLineIds.length > 0 ? 'bodyStrong' : 'body'}>
+            {station.name}
+          </AppText>
+          {otherLineIds.length > 0 && (
+            <View style={styles.interchangeBars}>
+              <LineBars lineIds={otherLineIds} />
+            </View>
+          )}
+        </Row>
         {note && (
           <AppText variant="caption" isSecondary>
             {note}
@@ -94,9 +101,6 @@ export const LineStripRow = memoiseByValue(function LineStripRow({
           </AppText>
         )}
       </Column>
-      <View style={styles.interchanges}>
-        <LineBars lineIds={otherLineIds} />
-      </View>
       <View style={styles.access}>
         {access.icon !== 'stairs' && (
           <Icon
@@ -126,6 +130,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADIUS.card,
   },
   names: { marginLeft: TRACK_COLUMN_WIDTH, paddingVertical: SPACE.sm },
-  interchanges: { maxWidth: 48 },
+  interchangeBars: { maxWidth: 48 },
   access: { width: ICON_SIZE.md, marginRight: SPACE.lg },
 });

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { Chip, ChipRow } from '@/core/components/chip';
-import { Column } from '@/core/components/layout';
+import { Column, Row } from '@/core/components/layout';
 import { Screen } from '@/core/components/screen';
-import { DetailHeader } from '@/core/components/screen-header';
+import { DetailHeader, HeaderTitles } from '@/core/components/screen-header';
 import { SectionTitle } from '@/core/components/section';
 import { VirtualList } from '@/core/components/virtual-list';
 import { NotFoundScreen } from '@/core/errors/not-found-screen';
@@ -36,14 +36,10 @@ function LineDetail({ line }: { readonly line: Line }): ReactNode {
   );
   const [chosenBranch, setChosenBranch] = useState<Branch>();
   const selectedBranch = chosenBranch ?? findMostAffectedBranch(line, statuses);
-  const modeName = strings.station.modes[line.mode];
 
   return (
     <Screen>
       <DetailHeader
-        title={line.name}
-        subtitle={modeName.startsWith(line.name) ? undefined : modeName}
-        leading={<LineBar lineId={line.id} shape="stripe" />}
         actions={<SaveToggle kind="line" refId={line.id} name={line.name} />}
       />
       <VirtualList
@@ -53,6 +49,10 @@ function LineDetail({ line }: { readonly line: Line }): ReactNode {
         ItemSeparatorComponent={null}
         ListHeaderComponent={
           <Column gap="sm">
+            <Row gap="md">
+              <LineBar lineId={line.id} shape="stripe" />
+              <HeaderTitles title={line.name} variant="screenTitle" />
+            </Row>
             <LineReasons statuses={statuses} />
             <LinePlannedWorks lineId={line.id} />
             <SectionTitle>{strings.lineStatus.stations}</SectionTitle>

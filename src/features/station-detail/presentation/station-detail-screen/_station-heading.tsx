@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/core/components/app-text';
 import { ButtonGroup } from '@/core/components/button';
 import { Column, Row } from '@/core/components/layout';
+import { HeaderTitles } from '@/core/components/screen-header';
 import { joinCaption } from '@/core/i18n/formatting';
 import { strings } from '@/core/i18n/strings';
 import { openPlan } from '@/core/navigation/open-plan';
@@ -17,9 +18,7 @@ export function StationHeading({ station }: StationProps): ReactNode {
   return (
     <Column gap="md">
       <Column gap="sm">
-        <AppText role="heading" variant="screenTitle">
-          {station.name}
-        </AppText>
+        <HeaderTitles title={station.name} variant="screenTitle" />
         <Row wraps gap="xs">
           {station.lineIds.map((lineId) => (
             <LineTag key={lineId} lineId={lineId} />

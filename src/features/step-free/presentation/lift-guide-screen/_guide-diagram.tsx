@@ -167,6 +167,6 @@ export function GuideDiagram({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
-  labels: { maxWidth: '32%' },
+  labels: { maxWidth: '38%' },
   label: { justifyContent: 'center' },
 });
