@@ -23,3 +23,11 @@ export async function downloadFile<Content>(
     });
   }
 }
+
+export function downloadJson(url: string, appKey?: string): Promise<unknown> {
+  return downloadFile(
+    url,
+    (body): unknown => JSON.parse(body.toString()),
+    appKey
+  );
+}

@@ -5,15 +5,11 @@ import { gzipSync } from 'node:zlib';
 import { unzipSync } from 'fflate';
 
 import { LINE_DEFINITIONS } from './curated/lines';
-import { downloadFile } from './download-file';
+import { downloadFile, downloadJson } from './download-file';
 import { downloadStopStructures } from './download-stop-structures';
 import { getRouteSequencePath } from './sources/route-sequences';
 import { getStopPointsPath, STOP_POINT_MODES } from './sources/stop-points';
 import { getStopStructurePath } from './sources/stop-structure';
-
-function minifyJson(body: Buffer): string {
-  return JSON.stringify(JSON.parse(body.toString()));
-}
 
 /**
  * Downloads TfL's station data, route sequences and stop points. It writes no
@@ -43,19 +39,27 @@ export async function downloadSources(
   for (const { id } of LINE_DEFINITIONS) {
     files.set(
       getRouteSequencePath(outputDirectory, id),
-      await downloadFile(`${baseUrl}/Line/${id}/Route/Sequence/all`, minifyJson)
-    );
-  }
-  for (const mode of STOP_POINT_MODES) {
-    files.set(
-      getStopPointsPath(outputDirectory, mode),
-      gzipSync(
-        await downloadFile(`${baseUrl}/StopPoint/Mode/${mode}`, minifyJson)
+      JSON.stringify(
+        await downloadJson(`${baseUrl}/Line/${id}/Route/Sequence/all`)
       )
     );
   }
+  const stopPointsByMode = new Map<string, unknown>();
+  for (const mode of STOP_POINT_MODES) {
+    const response = await downloadJson(`${baseUrl}/StopPoint/Mode/${mode}`);
+    stopPointsByMode.set(mode, response);
+    files.set(
+      getStopPointsPath(outputDirectory, mode),
+      gzipSync(JSON.stringify(response))
+    );
+  }
   if (appKey) {
-    for (const [stopId, json] of await downloadStopStructures(baseUrl, appKey))
+    const structures = await downloadStopStructures(
+      baseUrl,
+      appKey,
+      stopPointsByMode.get('tube')
+    );
+    for (const [stopId, json] of structures)
       files.set(getStopStructurePath(outputDirectory, stopId), gzipSync(json));
   }
 

@@ -2,7 +2,8 @@ import * as v from 'valibot';
 
 import { isDefined } from '@/core/collections/collections';
 
-import { downloadFile } from './download-file';
+import { downloadJson } from './download-file';
+import { validateRecord } from './sources/read-file';
 
 // The sS parameters include platforms and their lines, and omit empty areas.
 const STOP_STRUCTURE_PATH =
@@ -23,18 +24,16 @@ const populatedStructureSchema = v.object({
   stop: v.object({ areas: v.pipe(v.array(v.unknown()), v.nonEmpty()) }),
 });
 
-function parseJson(body: Buffer): unknown {
-  return JSON.parse(body.toString());
-}
-
 /** Returns the JSON text of each Underground station's structure, by stop id. */
 export async function downloadStopStructures(
   baseUrl: string,
-  appKey: string
+  appKey: string,
+  tubeStopPointsResponse: unknown
 ): Promise<Map<string, string>> {
-  const { stopPoints } = await downloadFile(
-    `${baseUrl}/StopPoint/Mode/tube`,
-    (body) => v.parse(stopPointsSchema, parseJson(body))
+  const { stopPoints } = validateRecord(
+    stopPointsSchema,
+    tubeStopPointsResponse,
+    `${baseUrl}/StopPoint/Mode/tube`
   );
   const stations = stopPoints.filter(
     ({ stopType }) => stopType === 'NaptanMetroStation'
@@ -43,9 +42,8 @@ export async function downloadStopStructures(
   for (const { naptanId, hubNaptanCode, icsCode } of stations) {
     // TfL returns an interchange's areas for only one of its ids.
     for (const id of [naptanId, hubNaptanCode, icsCode].filter(isDefined)) {
-      const structure = await downloadFile(
+      const structure = await downloadJson(
         `${baseUrl}${STOP_STRUCTURE_PATH}&sSStopNr=${id}`,
-        parseJson,
         appKey
       );
       structures.set(naptanId, JSON.stringify(structure));

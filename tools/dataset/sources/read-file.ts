@@ -22,7 +22,7 @@ function parseFile<Content>(
   }
 }
 
-function validateRecord<Output extends object>(
+export function validateRecord<Output extends object>(
   schema: v.GenericSchema<unknown, Output>,
   record: unknown,
   location: string
